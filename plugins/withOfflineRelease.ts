@@ -1,0 +1,27 @@
+import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+  <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" tools:node="remove" />
+</manifest>
+`;
+
+/**
+ * Removes the network permissions from Android release builds. `android.blockedPermissions` would
+ * also remove them from debug builds, which load their bundle from Metro.
+ */
+const withOfflineRelease: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const directory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/release');
+      await mkdir(directory, { recursive: true });
+      await writeFile(path.join(directory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      return modConfig;
+    },
+  ]);
+
+export default withOfflineRelease;

@@ -1,0 +1,22 @@
+import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+
+const CAMERA_FEATURES = ['android.hardware.camera', 'android.hardware.camera.autofocus'];
+
+/**
+ * Declares the camera optional. The CAMERA permission otherwise implies `CAMERA_FEATURES`, and
+ * Google Play hides the app from tablets that lack a rear autofocus camera.
+ */
+const withOptionalCamera: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    const { manifest } = modConfig.modResults;
+    const otherFeatures = (manifest['uses-feature'] ?? []).filter(
+      (feature) => !CAMERA_FEATURES.includes(feature.$['android:name'] ?? ''),
+    );
+    const cameraFeatures = CAMERA_FEATURES.map((name) => ({
+      $: { 'android:name': name, 'android:required': 'false' as const },
+    }));
+    manifest['uses-feature'] = [...otherFeatures, ...cameraFeatures];
+    return modConfig;
+  });
+
+export default withOptionalCamera;
