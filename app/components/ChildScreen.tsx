@@ -1,0 +1,14 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useChildLayout } from '../hooks/useChildLayout';
+
+/** The column above the Quick Words bar. */
+export function ChildScreen({ children }: { children: ReactNode }): ReactElement {
+  const { gutter, gap } = useChildLayout();
+  return (
+    <View style={{ flex: 1, gap, paddingHorizontal: gutter, paddingVertical: gap }}>
+      {children}
+    </View>
+  );
+}
