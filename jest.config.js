@@ -12,6 +12,7 @@ function createProjectConfig(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: ['**/*.test.ts?(x)', `**/*.test.${platform}.ts?(x)`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],

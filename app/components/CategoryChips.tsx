@@ -18,7 +18,7 @@ function CategoryOptions({ selectedId, onSelect }: CategoryChipsProps<string>): 
       label={name}
       isSelected={id === selectedId}
       onSelect={() => onSelect(id)}
-      leading={<SymbolImage name={icon} size={24} />}
+      leading={<SymbolImage name={icon} size={22} />}
     />
   ));
 }
@@ -51,7 +51,7 @@ export function CategoryFilter(props: CategoryChipsProps<string | null>): ReactE
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  picker: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   scroller: { marginHorizontal: -spacing.lg },
   filter: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, spacing } from '../design-system';
+import { Button } from '../design-system';
 
 interface ReorderButtonsProps {
   label: string;
@@ -34,4 +34,4 @@ export function ReorderButtons(props: ReorderButtonsProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: spacing.xs } });
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: 6 } });

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import { createStyleHook, Icon, radii, spacing, Text } from '../design-system';
 import { useSpeechStore } from '../hooks/useStores';
 
-const MAX_LARGE_LABEL_LENGTH = 40;
+function getLabelVariant(label: string): 'hero' | 'display' | 'heading' {
+  if (label.length <= 8) return 'hero';
+  return label.length <= 40 ? 'display' : 'heading';
+}
 
 /** Shows the words that could not be spoken. It takes no touches, so the next tap works. */
 export function SpeechFailureFlash(): ReactElement | null {
@@ -16,10 +19,10 @@ export function SpeechFailureFlash(): ReactElement | null {
       <View testID="speech-failure-flash" style={styles.panel}>
         <Icon name="volume-mute" size={32} color="onInverse" />
         <Text
-          variant={label.length <= MAX_LARGE_LABEL_LENGTH ? 'display' : 'heading'}
+          variant={getLabelVariant(label)}
           color="onInverse"
           isCentered
-          maxFontSizeMultiplier={1.2}
+          allowFontScaling={false}
         >
           {label}
         </Text>

@@ -58,7 +58,7 @@ export function Button({
         <Text
           variant={size === 'large' ? 'rowTitle' : 'label'}
           color={content}
-          isCentered
+          isCentered={size === 'large'}
           style={styles.label}
           {...(isTolerant && { maxFontSizeMultiplier: 1.2 })}
         >

@@ -24,7 +24,7 @@ export function Chip({ label, isSelected, onSelect, leading }: ChipProps): React
       style={[styles.chip, !leading && styles.textOnly, isSelected && styles.selected]}
     >
       {leading}
-      <Text variant="label" color={isSelected ? 'onAccent' : 'textPrimary'}>
+      <Text variant="label" color={isSelected ? 'onAccent' : 'textPrimary'} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -35,13 +35,14 @@ const useStyles = createStyleHook((colors) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.sm,
-    paddingRight: spacing.md,
+    paddingRight: 10,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
   textOnly: { paddingLeft: spacing.lg, paddingRight: spacing.lg },
+  label: { fontSize: 13 },
   selected: { backgroundColor: colors.accent },
 }));

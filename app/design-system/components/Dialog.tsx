@@ -37,19 +37,21 @@ export function Dialog({
       onRequestClose={onDismiss}
     >
       <View style={styles.scrim} accessibilityViewIsModal onAccessibilityEscape={onDismiss}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content} bounces={false}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {message && <Text color="textSecondary">{message}</Text>}
-          {children}
+        <View style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.content} bounces={false}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {message && <Text color="textSecondary">{message}</Text>}
+            {children}
+          </ScrollView>
           <View style={styles.actions}>
             {actions.map((action) => (
               <Button key={action.label} {...action} />
             ))}
             <Button label={dismissLabel} variant="onSurface" onPress={onDismiss} />
           </View>
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -65,12 +67,12 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 420,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: 20 },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, padding: 20, paddingBottom: 0 },
+  actions: { gap: spacing.sm, padding: 20 },
 }));

@@ -13,21 +13,16 @@ interface ListRowProps extends Pick<TouchableProps, 'role' | 'isChecked'> {
   leading?: ReactNode;
   /** Defaults to a chevron if the row has `onPress`. */
   trailing?: ReactNode;
+  /** Several controls. They move to a second line if the text needs their space. */
+  actions?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({
-  title,
-  subtitle,
-  leading,
-  trailing,
-  onPress,
-  role,
-  isChecked,
-}: ListRowProps): ReactElement {
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, leading, trailing, actions, onPress, role, isChecked } = props;
   const hasTextSubtitle = typeof subtitle === 'string';
-  const content = (
-    <>
+  const description = (
+    <View style={styles.description}>
       {leading}
       <View style={styles.text}>
         <Text variant="rowTitle">{title}</Text>
@@ -39,11 +34,18 @@ export function ListRow({
           subtitle
         )}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" color="textSecondary" />)}
-    </>
+    </View>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) {
+    return (
+      <View style={[styles.row, actions !== undefined && styles.wrappingRow]}>
+        {description}
+        {trailing}
+        {actions && <View style={styles.actions}>{actions}</View>}
+      </View>
+    );
+  }
   return (
     <Touchable
       label={hasTextSubtitle ? `${title}, ${subtitle}` : title}
@@ -52,7 +54,8 @@ export function ListRow({
       onPress={onPress}
       style={styles.row}
     >
-      {content}
+      {description}
+      {trailing ?? <Icon name="chevron-forward" color="textSecondary" />}
     </Touchable>
   );
 }
@@ -61,10 +64,19 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.sm,
     minHeight: sizes.row,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap' },
+  description: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: 'auto' },
 });

@@ -23,7 +23,7 @@ export function SectionTitle({ title, detail, actions }: SectionTitleProps): Rea
           </Text>
         )}
       </View>
-      {actions}
+      {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 }
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
   },
   textOnly: { paddingTop: spacing.md },
   title: { flexGrow: 1 },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 });

@@ -17,6 +17,7 @@ export const textFontSources = {
 };
 
 export const textStyles = {
+  hero: { fontFamily: fontFamilies.bold, fontSize: 52, lineHeight: 62, letterSpacing: -1.2 },
   display: { fontFamily: fontFamilies.bold, fontSize: 36, lineHeight: 44, letterSpacing: -0.8 },
   title: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },

@@ -25,26 +25,31 @@ export function useBreathingExercise(cycleCount: number): BreathingExercise {
   const isRunning = state.phase !== null;
 
   useEffect(() => {
-    if (state.phase === null) return undefined;
-    playHaptic('breath');
-    const timer = setTimeout(
-      () => setState(advanceBreathing(state, cycleCount)),
-      PHASE_DURATIONS_MS[state.phase],
-    );
-    return () => clearTimeout(timer);
-  }, [state, cycleCount, playHaptic]);
-
-  useEffect(() => {
     if (!isRunning) return undefined;
+    let phaseTimer: ReturnType<typeof setTimeout> | undefined;
+
+    // Each timer starts the next, so a slow render does not stretch the pacing.
+    function runPhase(phaseState: BreathingState): void {
+      if (phaseState.phase === null) return;
+      playHaptic('breath');
+      phaseTimer = setTimeout(() => {
+        const nextState = advanceBreathing(phaseState, cycleCount);
+        setState(nextState);
+        runPhase(nextState);
+      }, PHASE_DURATIONS_MS[phaseState.phase]);
+    }
+
+    runPhase(INITIAL_BREATHING_STATE);
     services.system.setKeepAwake(true);
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') setState(endExercise);
     });
     return () => {
+      clearTimeout(phaseTimer);
       subscription.remove();
       services.system.setKeepAwake(false);
     };
-  }, [isRunning, services]);
+  }, [isRunning, cycleCount, playHaptic, services]);
 
   return {
     ...state,

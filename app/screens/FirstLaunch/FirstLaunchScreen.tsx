@@ -13,11 +13,13 @@ import {
   Text,
   ToastOutlet,
 } from '../../design-system';
+import { useChildLayout } from '../../hooks/useChildLayout';
 import { useStores } from '../../hooks/useStores';
 import { MAX_FIRST_LAUNCH_WIDTH, SoundCheck } from './components/SoundCheck';
 
 export function FirstLaunchScreen(): ReactElement {
   const { completeFirstLaunch, toast } = useStores();
+  const { isCompact } = useChildLayout();
   const [hasSpeechFailed, setHasSpeechFailed] = useState(false);
 
   function openBoard(pin: string | null): void {
@@ -32,7 +34,7 @@ export function FirstLaunchScreen(): ReactElement {
         {hasSpeechFailed && (
           <Notice icon="volume-mute" title="No sound?" message={NO_SOUND_ADVICE} />
         )}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'} maxFontSizeMultiplier={1.5}>
           {"Welcome! Your child's cards are ready."}
         </Text>
         <NewPinForm pinLabel="Set parent PIN" submitLabel="Save PIN and start" onSubmit={openBoard}>

@@ -52,7 +52,7 @@ export function GettingStartedScreen(props: ParentScreenProps<'GettingStarted'>)
   return (
     <ScreenScaffold
       title="Getting started"
-      description="No training needed. Start with these four habits."
+      description="Four habits for the first days."
       onBack={props.navigation.goBack}
     >
       {TIPS.map(({ symbol, tint, title, text }) => (

@@ -20,13 +20,14 @@ import { useStores } from '../../hooks/useStores';
 import type { ChildScreenProps } from '../../navigators/routes';
 
 export function KeyboardScreen({ navigation }: ChildScreenProps<'Keyboard'>): ReactElement {
-  const { speakTypedText, speakPhrase } = useStores().childActions;
+  const { childActions, toast } = useStores();
   const { text, lengthLabel, errorMessage, setText, savePhrase } = useMessageForm();
   const [isFocused, setIsFocused] = useState(false);
   const border = useInputBorder(isFocused, errorMessage !== undefined);
 
   function speakText(): void {
-    if (errorMessage === undefined) speakTypedText(text);
+    if (errorMessage) toast.getState().showToast(errorMessage);
+    else childActions.speakTypedText(text);
   }
 
   return (
@@ -85,7 +86,7 @@ export function KeyboardScreen({ navigation }: ChildScreenProps<'Keyboard'>): Re
           />
         </View>
         <SectionTitle title="Saved phrases" />
-        <PhraseList onPress={speakPhrase} />
+        <PhraseList onPress={childActions.speakPhrase} />
       </ScrollView>
     </ChildScreen>
   );
@@ -106,6 +107,6 @@ const styles = StyleSheet.create({
   fieldFooter: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   length: { marginLeft: 'auto' },
   list: { flexGrow: 1, gap: spacing.sm },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, Panel, ScreenScaffold, Text } from '../../design-system';
+import { Button, ScreenScaffold } from '../../design-system';
 import { useStores } from '../../hooks/useStores';
 import type { ParentScreenProps } from '../../navigators/routes';
+import { ReportPreview } from './components/ReportPreview';
 
 export function ReportScreen({ navigation, route }: ParentScreenProps<'Report'>): ReactElement {
   const { fileName, text } = route.params;
@@ -31,11 +32,7 @@ export function ReportScreen({ navigation, route }: ParentScreenProps<'Report'>)
       onBack={navigation.goBack}
       footer={<Button label="Share" icon="share" isDisabled={isSharing} onPress={shareReport} />}
     >
-      <Panel>
-        <Text testID="report-preview" selectable>
-          {text}
-        </Text>
-      </Panel>
+      <ReportPreview text={text} />
     </ScreenScaffold>
   );
 }

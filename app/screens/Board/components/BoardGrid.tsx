@@ -26,7 +26,11 @@ interface GridCellProps {
 
 function GridCell({ item: { card, isCategory, onPress }, size, gap }: GridCellProps): ReactElement {
   const tint = getCategoryTint(card.categoryId);
-  const stackEdgeStyle = { top: -0.7 * gap, height: 0.5 * gap, backgroundColor: tints[tint] };
+  const stackEdgeStyle = {
+    top: -(gap / 2 + 2),
+    height: gap / 2 + 0.5,
+    backgroundColor: tints[tint],
+  };
   return (
     <PictureCard card={card} tint={tint} size={size} sourceId={card.id} onPress={onPress}>
       {isCategory && <View style={[styles.stackEdge, stackEdgeStyle]} />}

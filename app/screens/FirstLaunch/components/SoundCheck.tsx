@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PictureCard } from '../../../components/PictureCard';
 import { SymbolImage } from '../../../components/SymbolImage';
 import { Icon, spacing, Text, tints } from '../../../design-system';
+import { useChildLayout } from '../../../hooks/useChildLayout';
 import { useStores } from '../../../hooks/useStores';
 
 export const MAX_FIRST_LAUNCH_WIDTH = 520;
@@ -17,9 +18,10 @@ const SAMPLE_CARDS = [
 /** Three cards that speak without a usage event. */
 export function SoundCheck({ onResult }: { onResult: (isAudible: boolean) => void }): ReactElement {
   const { speech, playHaptic } = useStores();
+  const { isCompact } = useChildLayout();
   const screenWidth = Math.min(useWindowDimensions().width, MAX_FIRST_LAUNCH_WIDTH);
   const cardWidth = (screenWidth - 4 * spacing.lg - 2 * spacing.sm) / SAMPLE_CARDS.length;
-  const cardSize = { width: cardWidth, height: cardWidth * 1.1 };
+  const cardSize = { width: cardWidth, height: isCompact ? 72 : cardWidth * 1.1 };
 
   function speakSample(label: string): void {
     speech.getState().speak({
@@ -35,8 +37,8 @@ export function SoundCheck({ onResult }: { onResult: (isAudible: boolean) => voi
   return (
     <View style={styles.panel}>
       <View style={styles.centeredRow}>
-        <SymbolImage name="finch" size={56} />
-        <Text variant="title" color="onTint" maxFontSizeMultiplier={1.2}>
+        <SymbolImage name="finch" size={isCompact ? 32 : 56} />
+        <Text variant={isCompact ? 'heading' : 'title'} color="onTint" maxFontSizeMultiplier={1.2}>
           Tapfinch
         </Text>
       </View>
@@ -64,7 +66,7 @@ export function SoundCheck({ onResult }: { onResult: (isAudible: boolean) => voi
 
 const styles = StyleSheet.create({
   panel: {
-    gap: 10,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: 28,

@@ -45,7 +45,7 @@ export const CardRow = memo(function CardRow(props: CardRowProps): ReactElement 
         title={card.label}
         subtitle={getSubtitle(card)}
         leading={<CardThumbnail card={card} isDimmed={card.hidden} />}
-        trailing={card.categoryId !== QUICK_WORDS_CATEGORY_ID && controls}
+        actions={card.categoryId !== QUICK_WORDS_CATEGORY_ID && controls}
       />
     </ListGroupItem>
   );

@@ -39,8 +39,8 @@ function ItemRow({ item, index, itemCount, onMove, onDelete }: ItemRowProps): Re
       title={label}
       subtitle={item.done ? 'Done' : undefined}
       leading={<CardThumbnail card={content} />}
-      trailing={
-        <View style={styles.itemActions}>
+      actions={
+        <>
           <ReorderButtons label={label} index={index} itemCount={itemCount} onMove={onMove} />
           <Button
             label={`Remove ${label}`}
@@ -49,7 +49,7 @@ function ItemRow({ item, index, itemCount, onMove, onDelete }: ItemRowProps): Re
             variant="onSurface"
             onPress={() => onDelete(item.id, label)}
           />
-        </View>
+        </>
       }
     />
   );
@@ -114,5 +114,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   name: { flexGrow: 1 },
-  itemActions: { flexDirection: 'row', gap: spacing.xs },
 });
