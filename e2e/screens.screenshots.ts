@@ -1,6 +1,6 @@
 import { test, type Page } from '@playwright/test';
 
-import { openScreenState, SCREEN_STATES } from './states';
+import { openScreenState, PARENT_STATES, SCREEN_STATES } from './states';
 import { fromSettings } from './states/screenState';
 import { press, waitForImages } from './support/preview';
 
@@ -18,10 +18,13 @@ const VIEWPORTS = {
 async function captureScreenshot(page: Page, group: string, name: string) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await waitForImages(page);
-  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${group}/${name}.png` });
+  await page.screenshot({
+    path: `${OUTPUT_DIRECTORY}/${group}/${name}.png`,
+    animations: 'disabled',
+  });
 }
 
-/** Approximates the system's 200% text size, which a browser does not apply to fixed sizes. */
+/** Approximates the system's 200% text size. Unlike a phone, it ignores each text's scale limit. */
 async function doubleTextSize(page: Page) {
   await page.evaluate(() => {
     const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
@@ -58,6 +61,8 @@ for (const state of SCREEN_STATES) {
       await page.setViewportSize(VIEWPORTS[group]);
       await captureScreenshot(page, group, state.name);
     }
+    if (!PARENT_STATES.includes(state)) return;
+
     await page.setViewportSize(VIEWPORTS.phone);
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await doubleTextSize(page);

@@ -82,11 +82,11 @@ export const BOARD_STATES: ScreenState[] = [
     async open(page) {
       await openPreview(page);
       await page.evaluate(() => {
-        Date.prototype.getHours = () => {
+        Math.ceil = () => {
           throw new Error('Simulated render error.');
         };
       });
-      await press(page, 'Schedule');
+      await press(page, 'Needs');
     },
   },
 ];

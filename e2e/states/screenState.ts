@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { enterParentMode, openPreview, press } from '../support/preview';
 
+const SCROLL_DURATION_MS = 600;
+
 export interface ScreenState {
   name: string;
   /** The default state of its screen, which is also captured at the other screen sizes. */
@@ -30,7 +32,7 @@ export function fromSettings(names: (string | RegExp)[], query?: string) {
   };
 }
 
-/** Makes Chromium leave the next IndexedDB read unanswered, which holds a loading state. */
+/** Makes Chromium leave every later IndexedDB read unanswered, which holds a loading state. */
 export async function stallStorageReads(page: Page) {
   await page.evaluate(() => {
     IDBObjectStore.prototype.get = () => ({}) as IDBRequest;
@@ -40,4 +42,5 @@ export async function stallStorageReads(page: Page) {
 /** The preview has no system keyboard, so this reduces the window by the keyboard's height. */
 export async function simulateKeyboard(page: Page) {
   await page.setViewportSize({ width: 360, height: 640 - 24 - 280 });
+  await page.waitForTimeout(SCROLL_DURATION_MS);
 }
