@@ -1,6 +1,6 @@
 /** Writes a static production build of the browser preview to dist/preview. */
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 const OUTPUT_DIRECTORY = 'dist/preview';
 const BUNDLE_FILE_NAME = 'preview.js';
@@ -26,3 +26,6 @@ writeFileSync(
   `${OUTPUT_DIRECTORY}/index.html`,
   developmentPage.replace(/src="\/dev\/index\.bundle[^"]*"/, `src="/${BUNDLE_FILE_NAME}"`),
 );
+
+// The benchmark's baseline.
+copyFileSync('dev/public/bare.html', `${OUTPUT_DIRECTORY}/bare.html`);
