@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -14,6 +14,7 @@ import {
   Touchable,
 } from '../design-system';
 import type { SavedPhrase } from '../domain/phrase';
+import { useDeferredTail } from '../hooks/useDeferredTail';
 import { usePhrasesStore } from '../hooks/useStores';
 import { EmptyState } from './EmptyState';
 import { SpeakingOutline } from './SpeakingOutline';
@@ -25,7 +26,9 @@ interface PhraseActions {
   onDelete?: (phrase: SavedPhrase) => void;
 }
 
-function PhraseRow(props: PhraseActions & { phrase: SavedPhrase }): ReactElement {
+const PhraseRow = memo(function PhraseRow(
+  props: PhraseActions & { phrase: SavedPhrase },
+): ReactElement {
   const { phrase, onPress, onDelete } = props;
   const rowProps = { label: phrase.text, onPress: () => onPress(phrase), style: styles.phrase };
   const content = (
@@ -53,11 +56,12 @@ function PhraseRow(props: PhraseActions & { phrase: SavedPhrase }): ReactElement
       />
     </View>
   );
-}
+});
 
-export function PhraseList(actions: PhraseActions): ReactElement {
+/** Memoized, because its screens render on each keystroke. Both actions must be stable. */
+export const PhraseList = memo(function PhraseList(actions: PhraseActions): ReactElement {
   const status = usePhrasesStore((state) => state.status);
-  const phrases = usePhrasesStore((state) => state.phrases);
+  const phrases = useDeferredTail(usePhrasesStore((state) => state.phrases));
   if (status === 'loading') return <LoadingState label="Loading phrases" />;
   if (status === 'unreadable') return <UnreadableState subject="saved phrases" />;
   if (phrases.length === 0) {
@@ -77,7 +81,7 @@ export function PhraseList(actions: PhraseActions): ReactElement {
       ))}
     </ListGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({
   editableRow: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },

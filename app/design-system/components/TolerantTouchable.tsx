@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { DISABLED_OPACITY } from '../tokens/dimensions';
 import { useMotionPreference } from '../tokens/motion';
@@ -21,6 +22,21 @@ export function getActivationProps(onActivate: () => void): AccessibilityProps {
   };
 }
 
+interface PressFeedbackViewProps extends ViewProps {
+  isPressedStore: StoreApi<boolean>;
+}
+
+// It holds the pressed state below `GestureDetector`, which updates its native handler on render.
+function PressFeedbackView({
+  isPressedStore,
+  style,
+  ...props
+}: PressFeedbackViewProps): ReactElement {
+  const { pressedStyle } = useMotionPreference();
+  const isPressed = useStore(isPressedStore);
+  return <View {...props} style={[style, isPressed && pressedStyle]} />;
+}
+
 /**
  * A `Touchable` that accepts a slow or sliding press, and a press while another finger rests on
  * the screen. React Native has a single responder; Gesture Handler hit-tests each pointer.
@@ -34,8 +50,7 @@ export function TolerantTouchable({
   style,
   children,
 }: TouchableProps): ReactElement {
-  const { pressedStyle } = useMotionPreference();
-  const [isPressed, setIsPressed] = useState(false);
+  const [isPressedStore] = useState(() => createStore<boolean>(() => false));
 
   function activate(): void {
     if (!isDisabled) onPress();
@@ -47,22 +62,23 @@ export function TolerantTouchable({
     .maxDuration(MAX_PRESS_DURATION_MS)
     .maxDistance(MAX_PRESS_DISTANCE)
     .shouldCancelWhenOutside(false)
-    .onBegin(() => setIsPressed(true))
+    .onBegin(() => isPressedStore.setState(true))
     .onStart(activate)
-    .onFinalize(() => setIsPressed(false));
+    .onFinalize(() => isPressedStore.setState(false));
 
   return (
     <GestureDetector gesture={tap} touchAction="pan-y">
-      <View
+      <PressFeedbackView
+        isPressedStore={isPressedStore}
         role={role}
         aria-label={label}
         aria-checked={isChecked}
         aria-disabled={isDisabled}
         {...getActivationProps(activate)}
-        style={[style, isPressed && pressedStyle, isDisabled && { opacity: DISABLED_OPACITY }]}
+        style={[style, isDisabled && { opacity: DISABLED_OPACITY }]}
       >
         {children}
-      </View>
+      </PressFeedbackView>
     </GestureDetector>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PhraseList } from '../../components/PhraseList';
@@ -22,6 +22,11 @@ export function SavedPhrasesScreen({
   const speak = useSpeechStore((state) => state.speak);
   const { text, lengthLabel, errorMessage, setText, savePhrase } = useMessageForm();
   const [phraseToDelete, setPhraseToDelete] = useState<SavedPhrase | null>(null);
+
+  const speakPhrase = useCallback(
+    (phrase: SavedPhrase) => speak({ text: phrase.text, sourceId: phrase.id }),
+    [speak],
+  );
 
   function submitPhrase(): void {
     if (savePhrase()) setText('');
@@ -53,10 +58,7 @@ export function SavedPhrasesScreen({
       {phrases.length > 0 && (
         <SectionTitle title={`${phrases.length} of ${MAX_PHRASE_COUNT} saved`} />
       )}
-      <PhraseList
-        onPress={(phrase) => speak({ text: phrase.text, sourceId: phrase.id })}
-        onDelete={setPhraseToDelete}
-      />
+      <PhraseList onPress={speakPhrase} onDelete={setPhraseToDelete} />
       {phraseToDelete && (
         <Dialog
           title="Delete this phrase?"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { ChildHeader } from '../../components/ChildHeader';
 import { ChildScreen } from '../../components/ChildScreen';
@@ -18,10 +18,13 @@ export function ScheduleScreen({ navigation }: ChildScreenProps<'Schedule'>): Re
   const today = useClockValue(toLocalDate);
   const day = useScheduleDay(today);
 
-  function toggleDone(itemId: string): void {
-    playHaptic('tap');
-    schedule.getState().updateItems(today, (items) => toggleItemDone(items, itemId));
-  }
+  const toggleDone = useCallback(
+    (itemId: string) => {
+      playHaptic('tap');
+      schedule.getState().updateItems(today, (items) => toggleItemDone(items, itemId));
+    },
+    [schedule, playHaptic, today],
+  );
 
   function renderDay(): ReactElement {
     if (!day) return <LoadingState label="Loading today's plan" />;

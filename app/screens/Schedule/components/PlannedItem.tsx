@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CardThumbnail } from '../../../components/CardThumbnail';
@@ -20,10 +20,13 @@ const ROW_RADIUS = 18;
 
 interface PlannedItemProps {
   item: ScheduleItem;
-  onToggleDone: () => void;
+  onToggleDone: (itemId: string) => void;
 }
 
-export function PlannedItem({ item, onToggleDone }: PlannedItemProps): ReactElement {
+export const PlannedItem = memo(function PlannedItem({
+  item,
+  onToggleDone,
+}: PlannedItemProps): ReactElement {
   const styles = useStyles();
   const { speakCard } = useStores().childActions;
   const { headerHeight: controlSize } = useChildLayout();
@@ -48,7 +51,7 @@ export function PlannedItem({ item, onToggleDone }: PlannedItemProps): ReactElem
         role="checkbox"
         label={`Done: ${content.label}`}
         isChecked={item.done}
-        onPress={onToggleDone}
+        onPress={() => onToggleDone(item.id)}
         style={[
           styles.tick,
           { width: controlSize, height: controlSize },
@@ -60,7 +63,7 @@ export function PlannedItem({ item, onToggleDone }: PlannedItemProps): ReactElem
       <SpeakingOutline sourceId={item.id} borderRadius={ROW_RADIUS} />
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   row: {

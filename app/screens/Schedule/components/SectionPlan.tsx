@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SymbolImage } from '../../../components/SymbolImage';
 import { createStyleHook, radii, spacing, Text, tints } from '../../../design-system';
 import { SECTION_NAMES, type ScheduleItem, type ScheduleSection } from '../../../domain/schedule';
+import { useDeferredTail } from '../../../hooks/useDeferredTail';
 import { PlannedItem } from './PlannedItem';
 
 interface SectionPlanProps {
@@ -16,6 +17,7 @@ interface SectionPlanProps {
 export function SectionPlan(props: SectionPlanProps): ReactElement {
   const { section, items, isCurrent, onToggleDone } = props;
   const styles = useStyles();
+  const renderedItems = useDeferredTail(items);
   const name = SECTION_NAMES[section];
   const doneCount = items.filter(({ done }) => done).length;
   return (
@@ -48,8 +50,8 @@ export function SectionPlan(props: SectionPlanProps): ReactElement {
           {items.length > 0 ? `${doneCount} of ${items.length}` : 'Free time'}
         </Text>
       </View>
-      {items.map((item) => (
-        <PlannedItem key={item.id} item={item} onToggleDone={() => onToggleDone(item.id)} />
+      {renderedItems.map((item) => (
+        <PlannedItem key={item.id} item={item} onToggleDone={onToggleDone} />
       ))}
     </View>
   );

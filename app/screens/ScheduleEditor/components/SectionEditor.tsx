@@ -12,6 +12,7 @@ import {
   type ScheduleSection,
 } from '../../../domain/schedule';
 import { formatCount } from '../../../domain/text';
+import { useDeferredTail } from '../../../hooks/useDeferredTail';
 import { useScheduleItemContent } from '../../../hooks/useScheduleItemContent';
 
 const SECTION_HOURS: Record<ScheduleSection, string> = {
@@ -63,6 +64,7 @@ interface SectionEditorProps extends ItemActions {
 
 export function SectionEditor(props: SectionEditorProps): ReactElement {
   const { section, items, onAdd, ...itemActions } = props;
+  const renderedItems = useDeferredTail(items);
   const name = SECTION_NAMES[section];
   return (
     <View testID={`section-editor-${section}`} style={styles.section}>
@@ -76,7 +78,7 @@ export function SectionEditor(props: SectionEditorProps): ReactElement {
         </Text>
       </View>
       <ListGroup>
-        {items.map((item, index) => (
+        {renderedItems.map((item, index) => (
           <ItemRow
             key={item.id}
             item={item}
