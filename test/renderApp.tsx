@@ -37,6 +37,7 @@ export async function restartApp(services) {
   const now = Date.now();
   jest.clearAllTimers();
   jest.setSystemTime(now);
+  services.storage.droppedKeys.clear();
   return launchApp(services);
 }
 

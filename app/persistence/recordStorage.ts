@@ -1,4 +1,5 @@
 import type { StorageService } from '../services/types';
+import { guardStorage } from './guardStorage';
 import { STORAGE_KEY_PREFIXES } from './keys';
 import { createWriteQueue } from './writeQueue';
 
@@ -46,9 +47,10 @@ function parseEnvelope(text: string): { version?: unknown; data?: unknown } {
 }
 
 export function createRecordStorage(
-  storage: StorageService,
+  deviceStorage: StorageService,
   onSaveFailure: () => void,
 ): RecordStorage {
+  const storage = guardStorage(deviceStorage);
   const queue = createWriteQueue(storage, onSaveFailure);
   // On iOS a retry after a failed read returns null, which would look like a missing key.
   const unreadableKeys = new Set<string>();

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 /** A key-value store of strings. Every method rejects when the device operation fails. */
 export interface StorageService {
+  /** `true` if the next write to any key permanently removes a key whose read failed (iOS). */
+  dropsUnreadableKeys: boolean;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;

@@ -9,6 +9,7 @@ export function createBrowserStorage(failures: ReadonlySet<string>): StorageServ
   }
 
   return {
+    dropsUnreadableKeys: false,
     async getItem(key) {
       throwIfFailing('storageRead');
       return (await get<string>(key, recordDatabase)) ?? null;

@@ -1,6 +1,11 @@
+import { Platform } from 'react-native';
+
 import type { StorageService } from '../../app/services/types';
 
 export class FakeStorage implements StorageService {
+  dropsUnreadableKeys = Platform.OS === 'ios';
+  /** Like AsyncStorage's iOS manifest: the next write in this process removes these keys. */
+  droppedKeys = new Set<string>();
   values = new Map<string, string>();
   readKeys: string[] = [];
   writes: { key: string; value: string }[] = [];
@@ -13,7 +18,10 @@ export class FakeStorage implements StorageService {
   async getItem(key) {
     this.readKeys.push(key);
     await this.latency;
-    if (this.shouldFailRead(key)) throw new Error(`Simulated read failure for key "${key}".`);
+    if (this.shouldFailRead(key)) {
+      if (this.dropsUnreadableKeys) this.droppedKeys.add(key);
+      throw new Error(`Simulated read failure for key "${key}".`);
+    }
     return this.values.get(key) ?? null;
   }
 
@@ -26,6 +34,7 @@ export class FakeStorage implements StorageService {
   async setItem(key, value) {
     await this.latency;
     if (this.shouldFailWrite(key)) throw new Error(`Simulated write failure for key "${key}".`);
+    this.droppedKeys.forEach((droppedKey) => this.values.delete(droppedKey));
     this.writes.push({ key, value });
     this.values.set(key, value);
   }
