@@ -1,5 +1,5 @@
 import type { SpeechService, Voice } from './types';
-import { excludeNetworkVoices, selectVoiceId } from './voiceSelection';
+import { getOfflineVoices, selectVoiceId } from './voiceSelection';
 
 export const ENGINE_INITIALIZATION_TIMEOUT_MS = 5_000;
 export const UTTERANCE_START_TIMEOUT_MS = 3_000;
@@ -8,7 +8,7 @@ const MAX_CHARACTER_DURATION_MS = 400;
 
 export type SpeechOutcome = 'completed' | 'interrupted' | 'failed';
 
-export interface Utterance {
+interface Utterance {
   text: string;
   rate: number;
   preferredVoiceId: string | null;
@@ -18,7 +18,7 @@ export interface Utterance {
 
 export interface SpeechController {
   /** Call at launch and on foreground. Configures audio and reloads the voice list. */
-  prepare(): void;
+  prepareEngine(): void;
   /** Interrupts the current utterance. Calls the engine synchronously once it is initialized. */
   speak(utterance: Utterance): void;
 }
@@ -36,8 +36,11 @@ export function createSpeechController(
   speech: SpeechService,
   onVoicesChange: (voices: readonly Voice[]) => void,
 ): SpeechController {
-  // `null` until the engine initializes. Android would queue every utterance sent before that.
-  let voices: readonly Voice[] | null = null;
+  // Android queues every utterance sent before it is ready, and `stop` does not clear that queue.
+  let engineState: 'initializing' | 'timedOut' | 'ready' = 'initializing';
+  let voices: readonly Voice[] = [];
+  // Android lists voices whose data is not installed. The engine's default replaces one that fails.
+  let failedVoiceId: string | null = null;
   let currentUtterance: Utterance | null = null;
   let utteranceTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -45,66 +48,75 @@ export function createSpeechController(
     if (utterance !== currentUtterance) return;
     clearTimeout(utteranceTimer);
     currentUtterance = null;
-    // The selected voice may have been uninstalled; the next utterance then uses another.
-    if (outcome === 'failed') loadVoices();
     utterance.onFinish(outcome);
   }
 
-  function setUtteranceTimeout(
-    utterance: Utterance,
-    outcome: SpeechOutcome,
-    delayMs: number,
-  ): void {
-    if (utterance !== currentUtterance) return;
-    clearTimeout(utteranceTimer);
-    utteranceTimer = setTimeout(() => finishUtterance(utterance, outcome), delayMs);
-  }
-
-  function sendToEngine(utterance: Utterance, availableVoices: readonly Voice[]): void {
+  function sendToEngine(utterance: Utterance): void {
     const { text, rate, preferredVoiceId } = utterance;
+    const selectedVoiceId = selectVoiceId(voices, preferredVoiceId);
+    const voiceId = selectedVoiceId === failedVoiceId ? null : selectedVoiceId;
     const maxDurationMs = UTTERANCE_START_TIMEOUT_MS + text.length * MAX_CHARACTER_DURATION_MS;
+
+    function setUtteranceTimeout(onTimeout: () => void, delayMs: number): void {
+      if (utterance !== currentUtterance) return;
+      clearTimeout(utteranceTimer);
+      utteranceTimer = setTimeout(onTimeout, delayMs);
+    }
+
+    function handleEnd(): void {
+      finishUtterance(utterance, 'completed');
+    }
+
+    function handleError(): void {
+      if (utterance === currentUtterance) failedVoiceId = voiceId;
+      finishUtterance(utterance, 'failed');
+    }
+
     // iOS never reports an error, so a missing start event counts as one.
-    setUtteranceTimeout(utterance, 'failed', UTTERANCE_START_TIMEOUT_MS);
+    setUtteranceTimeout(handleError, UTTERANCE_START_TIMEOUT_MS);
     try {
       // Both calls share a serial native queue, so `stop` is not awaited.
       speech.stop().catch(ignoreRejection);
       speech.speak(normalizeSpokenText(text), {
         rate,
-        voiceId: selectVoiceId(availableVoices, preferredVoiceId),
-        onStart: () => setUtteranceTimeout(utterance, 'completed', maxDurationMs),
-        onEnd: () => finishUtterance(utterance, 'completed'),
-        onError: () => finishUtterance(utterance, 'failed'),
+        voiceId,
+        onStart: () => setUtteranceTimeout(handleEnd, maxDurationMs),
+        onEnd: handleEnd,
+        onError: handleError,
       });
     } catch {
-      finishUtterance(utterance, 'failed');
+      handleError();
     }
   }
 
-  function setVoices(newVoices: readonly Voice[]): void {
-    const heldUtterance = voices === null ? currentUtterance : null;
-    voices = newVoices;
-    if (heldUtterance) sendToEngine(heldUtterance, newVoices);
-    onVoicesChange(newVoices);
+  function handleInitializationTimeout(): void {
+    if (engineState !== 'initializing') return;
+    engineState = 'timedOut';
+    if (currentUtterance) finishUtterance(currentUtterance, 'failed');
+    onVoicesChange([]);
   }
 
-  function loadVoices(): void {
-    const keepKnownVoices = (): void => setVoices(voices ?? []);
-    const timer = setTimeout(keepKnownVoices, ENGINE_INITIALIZATION_TIMEOUT_MS);
-    void speech
-      .getVoices()
-      .then((allVoices) => setVoices(excludeNetworkVoices(allVoices)), keepKnownVoices)
-      .finally(() => clearTimeout(timer));
+  async function loadVoices(): Promise<void> {
+    const timer = setTimeout(handleInitializationTimeout, ENGINE_INITIALIZATION_TIMEOUT_MS);
+    voices = await speech.getVoices().then(getOfflineVoices, () => voices);
+    clearTimeout(timer);
+    const heldUtterance = engineState === 'initializing' ? currentUtterance : null;
+    engineState = 'ready';
+    if (heldUtterance) sendToEngine(heldUtterance);
+    onVoicesChange(voices);
   }
 
   return {
-    prepare() {
+    prepareEngine() {
+      failedVoiceId = null;
       speech.configureAudioSession().catch(ignoreRejection);
-      loadVoices();
+      void loadVoices();
     },
     speak(utterance) {
       const interruptedUtterance = currentUtterance;
       currentUtterance = utterance;
-      if (voices !== null) sendToEngine(utterance, voices);
+      if (engineState === 'ready') sendToEngine(utterance);
+      else if (engineState === 'timedOut') finishUtterance(utterance, 'failed');
       interruptedUtterance?.onFinish('interrupted');
     },
   };

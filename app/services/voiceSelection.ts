@@ -1,8 +1,13 @@
 import type { Voice } from './types';
 
-/** Android lists voices that send the text to a server; only their identifier reveals it. */
-export function excludeNetworkVoices(voices: readonly Voice[]): Voice[] {
-  return voices.filter(({ id }) => !id.toLowerCase().includes('network'));
+/**
+ * Android lists voices that send the text to a server, and only their identifier reveals it.
+ * Its list has no fixed order, so the result is sorted to keep the default voice the same.
+ */
+export function getOfflineVoices(voices: readonly Voice[]): Voice[] {
+  return voices
+    .filter(({ id }) => !id.toLowerCase().includes('network'))
+    .sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 
 /**

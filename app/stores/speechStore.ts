@@ -54,7 +54,7 @@ export function createSpeechStore(
       activeRequest: null,
       flashedLabel: null,
       voices: null,
-      prepareEngine: controller.prepare,
+      prepareEngine: controller.prepareEngine,
       speak(request) {
         if (request.text.trim() === '') return;
         const { voiceRate, voiceId } = settingsStore.getState().settings;

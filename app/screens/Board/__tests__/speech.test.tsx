@@ -44,9 +44,9 @@ test('a local English voice replaces a saved network voice', async () => {
   expect(speech.utterances).toMatchObject([{ voiceId: 'en-us-x-a-local' }]);
 });
 
-test('a voice that is uninstalled while the app is open fails only once', async () => {
+test('the default voice replaces a voice that failed', async () => {
   const speech = await launchWithSpeech({}, { voiceId: 'voice.daniel' });
-  Object.assign(speech, { voices: [], behavior: 'reportError' });
+  speech.behavior = 'reportError';
   await press('Yes', 'No');
   expect(speech.utterances.map(({ voiceId }) => voiceId)).toEqual(['voice.daniel', null]);
 });
@@ -110,10 +110,38 @@ test('of five taps before the engine is ready, only the last is spoken', async (
   expect(speech.spokenTexts).toEqual(['No']);
 });
 
-test('a tap is spoken even if the voice list never arrives', async () => {
-  const speech = await launchWithSpeech({ voices: new Promise(() => undefined) });
+test('a voice that failed is tried again after the app returns to the foreground', async () => {
+  const speech = await launchWithSpeech({ behavior: 'reportError' }, { voiceId: 'voice.daniel' });
+  await press('Yes');
+  await setAppState('active');
+  await press('No');
+  expect(speech.utterances.at(-1).voiceId).toBe('voice.daniel');
+});
+
+test('a tap is flashed if the engine never initializes', async () => {
+  await launchWithSpeech({ voices: new Promise(() => undefined) });
   await press('Yes');
   await advanceTime(ENGINE_INITIALIZATION_TIMEOUT_MS);
+  expect(screen.getByTestId('speech-failure-flash')).toBeVisible();
+});
+
+test('an engine that initializes after the timeout speaks only later taps', async () => {
+  const delayMs = 2 * ENGINE_INITIALIZATION_TIMEOUT_MS;
+  const speech = await launchWithSpeech({
+    voices: new Promise((resolve) => setTimeout(() => resolve([]), delayMs)),
+  });
+  await advanceTime(ENGINE_INITIALIZATION_TIMEOUT_MS);
+  await press('More', 'Stop');
+  await advanceTime(ENGINE_INITIALIZATION_TIMEOUT_MS);
+  await press('Yes');
+  expect(speech.spokenTexts).toEqual(['Yes']);
+});
+
+test('a voice list that fails to load does not prevent speech', async () => {
+  const speech = await launchWithSpeech({
+    getVoices: () => Promise.reject(new Error('Simulated getVoices failure.')),
+  });
+  await press('Yes');
   expect(speech.spokenTexts).toEqual(['Yes']);
 });
 
