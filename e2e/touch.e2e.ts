@@ -57,3 +57,15 @@ test('the lock shows its ring, and opens after a hold that drifts', async ({ pag
   await touchscreen.drag(point, -25);
   await expect(page.getByText('Enter parent PIN')).toBeVisible();
 });
+
+test('two fingers on one card speak it once', async ({ page }) => {
+  const { touchscreen, point } = await touchWaterCard(page);
+  const secondPoint = { x: point.x + 10, y: point.y + 20, id: 1 };
+  await touchscreen.start({ ...point, id: 0 }, secondPoint);
+  await touchscreen.end(secondPoint);
+  await expect.poll(() => getSpokenTexts(page)).toEqual(['Water']);
+
+  await touchscreen.end();
+  await press(page, 'Yes');
+  await expect.poll(() => getSpokenTexts(page)).toEqual(['Water', 'Yes']);
+});

@@ -1,5 +1,6 @@
 export { Button } from './components/Button';
 export { Chip } from './components/Chip';
+export { MAX_PRESS_DISTANCE } from './components/createTolerantPress';
 export { Dialog } from './components/Dialog';
 export { FieldError } from './components/FieldError';
 export { FormScrollView, useRevealOnFocus } from './components/FormScrollView';
@@ -21,16 +22,12 @@ export { TextField } from './components/TextField';
 export { TextInput } from './components/TextInput';
 export { ToastOutlet, ToastProvider } from './components/Toast';
 export { Toggle } from './components/Toggle';
-export {
-  getActivationProps,
-  MAX_PRESS_DISTANCE,
-  TolerantTouchable,
-} from './components/TolerantTouchable';
+export { getActivationProps, TolerantTouchable } from './components/TolerantTouchable';
 export { Touchable } from './components/Touchable';
 export { useAnnouncement } from './components/useAnnouncement';
 export { useInputBorder } from './components/useInputBorder';
 export { ColorProvider, createStyleHook, useColors } from './themes/ColorProvider';
-export { DISABLED_OPACITY, radii, sizes, spacing } from './tokens/dimensions';
+export { radii, sizes, spacing } from './tokens/dimensions';
 export { durations, useMotionPreference } from './tokens/motion';
 export { chartTints, tints, type Tint } from './tokens/palette';
 export { fontFamilies, textFontSources } from './tokens/typography';

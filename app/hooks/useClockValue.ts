@@ -6,14 +6,14 @@ const MINUTE_MS = 60_000;
 function subscribeToClock(onTick: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function tick(): void {
+  function notifyAndReschedule(): void {
     clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    timer = setTimeout(notifyAndReschedule, MINUTE_MS - (Date.now() % MINUTE_MS));
     onTick();
   }
 
-  tick();
-  const subscription = AppState.addEventListener('change', tick);
+  notifyAndReschedule();
+  const subscription = AppState.addEventListener('change', notifyAndReschedule);
   return () => {
     clearTimeout(timer);
     subscription.remove();

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getRemainingLockoutMs, LOCKOUT_DURATION_MS } from '../domain/lockout';
 
-const TICK_MS = 250;
+const CHECK_INTERVAL_MS = 250;
 
 /**
  * Counts down to `lockedUntil`, and returns 0 when there is no lockout.
@@ -25,13 +25,13 @@ export function useLockoutSeconds(
   useEffect(() => {
     if (lockedUntil === null) return undefined;
     let maxRemainingMs = LOCKOUT_DURATION_MS;
-    const tick = (): void => {
+    const checkDeadline = (): void => {
       const remainingMs = getRemainingLockoutMs(lockedUntil, Date.now(), maxRemainingMs);
-      maxRemainingMs = remainingMs - TICK_MS;
+      maxRemainingMs = remainingMs - CHECK_INTERVAL_MS;
       updateCountdown(lockedUntil, remainingMs);
     };
-    tick();
-    const interval = setInterval(tick, TICK_MS);
+    checkDeadline();
+    const interval = setInterval(checkDeadline, CHECK_INTERVAL_MS);
     return () => clearInterval(interval);
   }, [lockedUntil]);
 

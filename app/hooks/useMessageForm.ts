@@ -9,12 +9,13 @@ import {
 } from '../domain/phrase';
 import { countCharacters } from '../domain/text';
 import type { AddPhraseResult } from '../stores/phrasesStore';
+import { SAVE_FAILURE_MESSAGE } from '../stores/toastStore';
 import { useStores } from './useStores';
 
 const REJECTION_MESSAGES: Record<Exclude<AddPhraseResult, 'added' | 'blank'>, string> = {
   duplicate: 'Already saved',
   atLimit: `${MAX_PHRASE_COUNT} phrases is the limit. Delete one in parent settings.`,
-  unavailable: "Couldn't save",
+  unavailable: SAVE_FAILURE_MESSAGE,
 };
 
 interface MessageForm {

@@ -54,6 +54,9 @@ export function createCardDraftStore(
   cards: StoreApi<CardsState>,
   { photos, random }: Pick<Services, 'photos' | 'random'>,
 ): StoreApi<CardDraftState> {
+  // Changes with each opening, so that a late photo is not attached to another draft.
+  let editingSessionId = 0;
+
   return createStore<CardDraftState>((set, get) => {
     function getOpenDraft(): CardDraft | null {
       return get().isOpen ? get().draft : null;
@@ -78,13 +81,13 @@ export function createCardDraftStore(
     }
 
     function openDraft(cardId: string, isNew: boolean, fields: CardFields): void {
+      editingSessionId += 1;
       const draft = { cardId, isNew, initialFields: fields, fields };
       changeDraft({ draft, isOpen: true, isPhotoPending: false, photoError: null });
     }
 
     async function attachPhoto(source: PhotoSource, pick: Promise<PhotoPickResult>): Promise<void> {
-      // Each opening creates a new `initialFields` object, so it identifies the editing session.
-      const initialFields = getOpenDraft()?.initialFields;
+      const requestSessionId = editingSessionId;
       set({ isPhotoPending: true, photoError: null });
       const pickResult = await pick;
       const result =
@@ -92,7 +95,7 @@ export function createCardDraftStore(
           ? await importPhoto(photos, pickResult.photo, random.createUuid())
           : pickResult;
 
-      if (getOpenDraft()?.initialFields !== initialFields) {
+      if (!get().isOpen || requestSessionId !== editingSessionId) {
         if (result.status === 'imported') await cards.getState().releasePhoto(result.fileName);
         return;
       }

@@ -33,13 +33,13 @@ interface ChildActionDependencies {
 export function createChildActions(dependencies: ChildActionDependencies): ChildActions {
   const { settings, speech, buildStrip, phrases, usageLog, playHaptic } = dependencies;
 
-  function speakWithPulse(request: SpeechRequest): void {
+  function speakWithHaptic(request: SpeechRequest): void {
     speech.getState().speak(request);
     playHaptic('tap');
   }
 
   const speakCard: ChildActions['speakCard'] = (card, sourceId = card.id) =>
-    speakWithPulse({ text: getSpokenText(card), label: card.label, sourceId });
+    speakWithHaptic({ text: getSpokenText(card), label: card.label, sourceId });
 
   function speakAndLogCard(card: Card, type: 'card' | 'quick'): void {
     speakCard(card);
@@ -55,11 +55,11 @@ export function createChildActions(dependencies: ChildActionDependencies): Child
     pressQuickWord: (card) => speakAndLogCard(card, 'quick'),
     speakTypedText(text) {
       if (text.trim() === '') return;
-      speakWithPulse({ text, sourceId: 'typedText' });
+      speakWithHaptic({ text, sourceId: 'typedText' });
       usageLog.record({ type: 'typed', wordCount: countWords(text) });
     },
     speakPhrase({ id, text }) {
-      speakWithPulse({ text, sourceId: id });
+      speakWithHaptic({ text, sourceId: id });
       usageLog.record({ type: 'phrase', wordCount: countWords(text) });
       phrases.getState().incrementUseCount(id);
     },

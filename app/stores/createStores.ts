@@ -14,9 +14,7 @@ import { createPhrasesStore, type PhrasesState } from './phrasesStore';
 import { createScheduleStore, type ScheduleState } from './scheduleStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
 import { createSpeechStore, type SpeechState } from './speechStore';
-import { createToastStore, type ToastState } from './toastStore';
-
-const SAVE_FAILURE_MESSAGE = "Couldn't save";
+import { createToastStore, SAVE_FAILURE_MESSAGE, type ToastState } from './toastStore';
 
 /** The state of one `App` instance. */
 export interface Stores {

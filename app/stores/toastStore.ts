@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const TOAST_DURATION_MS = 4_000;
+export const SAVE_FAILURE_MESSAGE = "Couldn't save";
 
 export interface ToastState {
   /** A new object for each toast, so that a repeated message is announced again. */

@@ -9,7 +9,12 @@ import { Text } from './Text';
 export function LoadingState({ label }: { label: string }): ReactElement {
   return (
     <View style={styles.container}>
-      <ActivityIndicator size="large" color={useColors().link} aria-label={label} />
+      <ActivityIndicator
+        accessible
+        size="large"
+        color={useColors().link}
+        accessibilityLabel={label}
+      />
       <Text color="textSecondary" isCentered aria-hidden>
         {label}
       </Text>

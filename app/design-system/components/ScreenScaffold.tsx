@@ -62,7 +62,7 @@ export function ScreenScaffold({ children, ...props }: ScreenScaffoldProps): Rea
 }
 
 interface ListScaffoldProps<Item> extends ScreenScaffoldProps {
-  list: Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor' | 'ListEmptyComponent'>;
+  list: Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'ListEmptyComponent'>;
 }
 
 /** A `ScreenScaffold` whose `children` are followed by a virtualized `list`. */

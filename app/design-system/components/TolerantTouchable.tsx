@@ -1,16 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { View, type AccessibilityProps, type ViewProps } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
 import { DISABLED_OPACITY } from '../tokens/dimensions';
 import { useMotionPreference } from '../tokens/motion';
+import { createTolerantPress, type TolerantPress } from './createTolerantPress';
 import type { TouchableProps } from './Touchable';
-
-/** A touch that moves less than this is a press; one that moves further is a swipe. */
-export const MAX_PRESS_DISTANCE = 40;
-/** A longer touch is a resting hand, so lifting it does not activate the control. */
-const MAX_PRESS_DURATION_MS = 10_000;
 
 /** VoiceOver and TalkBack activate a view without producing a touch. */
 export function getActivationProps(onActivate: () => void): AccessibilityProps {
@@ -22,19 +18,15 @@ export function getActivationProps(onActivate: () => void): AccessibilityProps {
   };
 }
 
-interface PressFeedbackViewProps extends ViewProps {
-  isPressedStore: StoreApi<boolean>;
-}
-
-// It holds the pressed state below `GestureDetector`, which updates its native handler on render.
-function PressFeedbackView({
-  isPressedStore,
+// The pressed state is below `GestureDetector`, which reconfigures its native handler on render.
+function PressedView({
+  press,
   style,
-  ...props
-}: PressFeedbackViewProps): ReactElement {
+  ...viewProps
+}: ViewProps & { press: TolerantPress }): ReactElement {
   const { pressedStyle } = useMotionPreference();
-  const isPressed = useStore(isPressedStore);
-  return <View {...props} style={[style, isPressed && pressedStyle]} />;
+  const isPressed = useStore(press.isPressedStore);
+  return <View {...viewProps} style={[style, isPressed && pressedStyle]} />;
 }
 
 /**
@@ -50,35 +42,23 @@ export function TolerantTouchable({
   style,
   children,
 }: TouchableProps): ReactElement {
-  const [isPressedStore] = useState(() => createStore<boolean>(() => false));
-
-  function activate(): void {
-    if (!isDisabled) onPress();
-  }
-
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .enabled(!isDisabled)
-    .maxDuration(MAX_PRESS_DURATION_MS)
-    .maxDistance(MAX_PRESS_DISTANCE)
-    .shouldCancelWhenOutside(false)
-    .onBegin(() => isPressedStore.setState(true))
-    .onStart(activate)
-    .onFinalize(() => isPressedStore.setState(false));
+  const [press] = useState(createTolerantPress);
+  const listener = isDisabled ? null : onPress;
+  useLayoutEffect(() => press.setListener(listener), [press, listener]);
 
   return (
-    <GestureDetector gesture={tap} touchAction="pan-y">
-      <PressFeedbackView
-        isPressedStore={isPressedStore}
+    <GestureDetector gesture={press.gesture} touchAction="pan-y">
+      <PressedView
+        press={press}
         role={role}
         aria-label={label}
         aria-checked={isChecked}
         aria-disabled={isDisabled}
-        {...getActivationProps(activate)}
+        {...getActivationProps(() => listener?.())}
         style={[style, isDisabled && { opacity: DISABLED_OPACITY }]}
       >
         {children}
-      </PressFeedbackView>
+      </PressedView>
     </GestureDetector>
   );
 }

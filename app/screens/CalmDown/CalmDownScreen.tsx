@@ -34,7 +34,8 @@ export function CalmDownScreen({ navigation }: ChildScreenProps<'CalmDown'>): Re
   const { usageLog } = useStores();
   const { contentWidth, contentHeight, headerHeight } = useChildLayout();
   const cycleCount = useSettingsStore(({ settings }) => settings.calmCycles);
-  const { phase, completedCycleCount, stop, restart } = useBreathingExercise(cycleCount);
+  const { phase, completedCycleCount, stopExercise, restartExercise } =
+    useBreathingExercise(cycleCount);
   const label = phase ? PHASE_LABELS[phase] : 'Well done';
   const circleSize = Math.min(
     contentWidth - 2 * spacing.xl,
@@ -73,7 +74,7 @@ export function CalmDownScreen({ navigation }: ChildScreenProps<'CalmDown'>): Re
           icon={phase ? 'stop' : 'refresh'}
           variant={phase ? 'onTint' : 'primary'}
           isTolerant
-          onPress={phase ? stop : restart}
+          onPress={phase ? stopExercise : restartExercise}
           style={styles.button}
         />
       </View>

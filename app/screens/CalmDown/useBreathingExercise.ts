@@ -10,8 +10,8 @@ import {
 import { useStores } from '../../hooks/useStores';
 
 interface BreathingExercise extends BreathingState {
-  stop(): void;
-  restart(): void;
+  stopExercise(): void;
+  restartExercise(): void;
 }
 
 function endExercise(state: BreathingState): BreathingState {
@@ -53,7 +53,7 @@ export function useBreathingExercise(cycleCount: number): BreathingExercise {
 
   return {
     ...state,
-    stop: () => setState(endExercise),
-    restart: () => setState(INITIAL_BREATHING_STATE),
+    stopExercise: () => setState(endExercise),
+    restartExercise: () => setState(INITIAL_BREATHING_STATE),
   };
 }

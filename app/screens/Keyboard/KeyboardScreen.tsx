@@ -64,6 +64,7 @@ export function KeyboardScreen({ navigation }: ChildScreenProps<'Keyboard'>): Re
       <Button label="Speak" icon="volume-high" isTolerant onPress={speakText} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
         style={styles.fill}
         contentContainerStyle={styles.list}
       >

@@ -57,6 +57,8 @@ export function BoardGrid({ items, gridSize, size, onTurnPage }: BoardGridProps)
   // The swipe activates exactly where a press stops counting, and then cancels that press.
   const swipe = Gesture.Pan()
     .runOnJS(true)
+    // Without it, a resting hand that drifts keeps the swipe active and cancels every later tap.
+    .maxPointers(1)
     .activeOffsetX([-MAX_PRESS_DISTANCE, MAX_PRESS_DISTANCE])
     .onEnd(({ translationX }, isCompleted) => {
       if (isCompleted && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {

@@ -57,6 +57,7 @@ export function BuildStrip(): ReactElement {
         <ScrollView
           ref={scrollViewRef}
           horizontal
+          alwaysBounceHorizontal={false}
           showsHorizontalScrollIndicator={false}
           onContentSizeChange={scrollToNewestChip}
           style={styles.chips}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SymbolImage } from '../../../components/SymbolImage';
@@ -32,11 +32,11 @@ export function HomeHeader({ onNavigate, pageControls }: HomeHeaderProps): React
   const { hasReadError, settings, parentSession } = useStores();
   const { headerHeight } = useChildLayout();
 
-  function openParentArea(): void {
+  const openParentArea = useCallback(() => {
     if (hasReadError) onNavigate('LoadError');
     else if (settings.getState().settings.pinHash !== null) onNavigate('PinGate');
     else parentSession.getState().enterParentMode();
-  }
+  }, [hasReadError, onNavigate, settings, parentSession]);
 
   return (
     <View style={[styles.header, { height: headerHeight }]}>

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type LongPressGesture } from 'react-native-gesture-handler';
 
 import { LOCK_HINT } from '../../../components/lockHint';
 import { createStyleHook, getActivationProps, Icon, radii } from '../../../design-system';
@@ -10,8 +10,37 @@ import { HoldProgressRing } from './HoldProgressRing';
 const HOLD_DURATION_MS = 2_000;
 const MAX_HOLD_DISTANCE = 60;
 
+interface HoldListeners {
+  onHeldChange: (isHeld: boolean) => void;
+  onComplete: () => void;
+  onAbort: () => void;
+}
+
+function createHoldGesture({ onHeldChange, onComplete, onAbort }: HoldListeners): LongPressGesture {
+  // Android reports a completed hold as canceled when the next screen opens under the finger.
+  const hold = { isComplete: false };
+  return Gesture.LongPress()
+    .runOnJS(true)
+    .minDuration(HOLD_DURATION_MS)
+    .maxDistance(MAX_HOLD_DISTANCE)
+    .shouldCancelWhenOutside(false)
+    .onBegin(() => {
+      hold.isComplete = false;
+      onHeldChange(true);
+    })
+    .onStart(() => {
+      hold.isComplete = true;
+      onComplete();
+    })
+    .onFinalize(() => {
+      onHeldChange(false);
+      if (!hold.isComplete) onAbort();
+    });
+}
+
 interface LockButtonProps {
   size: number;
+  /** Must be stable during a hold. */
   onUnlock: () => void;
 }
 
@@ -20,18 +49,15 @@ export function LockButton({ size, onUnlock }: LockButtonProps): ReactElement {
   const styles = useStyles();
   const showToast = useToastStore((state) => state.showToast);
   const [isHeld, setIsHeld] = useState(false);
-
-  const hold = Gesture.LongPress()
-    .runOnJS(true)
-    .minDuration(HOLD_DURATION_MS)
-    .maxDistance(MAX_HOLD_DISTANCE)
-    .shouldCancelWhenOutside(false)
-    .onBegin(() => setIsHeld(true))
-    .onStart(onUnlock)
-    .onFinalize((_event, isCompleted) => {
-      setIsHeld(false);
-      if (!isCompleted) showToast(LOCK_HINT);
-    });
+  const hold = useMemo(
+    () =>
+      createHoldGesture({
+        onHeldChange: setIsHeld,
+        onComplete: onUnlock,
+        onAbort: () => showToast(LOCK_HINT),
+      }),
+    [onUnlock, showToast],
+  );
 
   return (
     <GestureDetector gesture={hold}>

@@ -15,7 +15,7 @@ import { PHASE_DURATIONS_MS, type BreathingPhase } from '../../../domain/breathi
 
 const VIEW_BOX = '0 0 100 100';
 const MIN_SCALE = 0.55;
-const RESTING_FULLNESS = 0.6;
+const FINISHED_INHALE_PROGRESS = 0.6;
 
 const CLOSED_EYES = 'M33 47q5 5 10 0M57 47q5 5 10 0';
 const SMILING_EYES = 'M33 49q5-6 10 0M57 49q5-6 10 0';
@@ -37,7 +37,7 @@ export function BreathingCircle({ phase, size }: BreathingCircleProps): ReactEle
   const colors = useColors();
   const { isReduced } = useMotionPreference();
   // 0 is fully exhaled and 1 is fully inhaled.
-  const fullness = useSharedValue(0);
+  const inhaleProgress = useSharedValue(0);
 
   useEffect(() => {
     const easing = Easing.inOut(Easing.sin);
@@ -45,19 +45,21 @@ export function BreathingCircle({ phase, size }: BreathingCircleProps): ReactEle
       withTiming(value, { duration, easing, reduceMotion: ReduceMotion.Never });
 
     if (phase === 'inhale') {
-      fullness.set(0);
-      fullness.set(animateTo(1, PHASE_DURATIONS_MS.inhale));
+      inhaleProgress.set(0);
+      inhaleProgress.set(animateTo(1, PHASE_DURATIONS_MS.inhale));
     } else if (phase === 'exhale') {
-      fullness.set(animateTo(0, PHASE_DURATIONS_MS.exhale));
+      inhaleProgress.set(animateTo(0, PHASE_DURATIONS_MS.exhale));
     } else if (phase === null) {
-      fullness.set(animateTo(RESTING_FULLNESS, durations.standard));
+      inhaleProgress.set(animateTo(FINISHED_INHALE_PROGRESS, durations.standard));
     }
-  }, [phase, fullness]);
+  }, [phase, inhaleProgress]);
 
   const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: isReduced ? 1 : interpolate(fullness.get(), [0, 1], [MIN_SCALE, 1]) }],
+    transform: [
+      { scale: isReduced ? 1 : interpolate(inhaleProgress.get(), [0, 1], [MIN_SCALE, 1]) },
+    ],
   }));
-  const ringStyle = useAnimatedStyle(() => ({ opacity: isReduced ? fullness.get() : 1 }));
+  const ringStyle = useAnimatedStyle(() => ({ opacity: isReduced ? inhaleProgress.get() : 1 }));
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>

@@ -61,7 +61,7 @@ export function PicturePanel({ fields, onPickSymbol }: PicturePanelProps): React
         </PictureCard>
         {isPhotoPending && (
           <View style={styles.busy}>
-            <ActivityIndicator color={colors.link} aria-label={BUSY_LABEL} />
+            <ActivityIndicator color={colors.link} accessible accessibilityLabel={BUSY_LABEL} />
             <Text variant="caption" isCentered aria-hidden>
               {BUSY_LABEL}
             </Text>

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { holdLock, launchApp, press, restartApp, typeText } from '../../../../test/renderApp';
+import { advanceTime } from '../../../../test/clock';
+import {
+  holdLock,
+  launchApp,
+  press,
+  restartApp,
+  setAppState,
+  typeText,
+} from '../../../../test/renderApp';
 import { createCustomCard, createInstalledServices } from '../../../../test/storedData';
 
 const ANSWER_LABEL = /^What is/;
@@ -24,9 +32,13 @@ async function submitAnswers(...answers) {
   }
 }
 
-async function resetPin(pin) {
+async function solveQuestion() {
   const [firstFactor, secondFactor] = getFactors();
   await submitAnswers(` ${(firstFactor * secondFactor).toLocaleString('en-US')} `);
+}
+
+async function resetPin(pin) {
+  await solveQuestion();
   await typeText('New PIN', pin);
   await typeText('Enter it again', pin);
   await press('Save PIN');
@@ -69,4 +81,14 @@ test('3 wrong answers lock the question, across a restart', async () => {
 
   expect(screen.getByText('Try again in 60 seconds')).toBeVisible();
   expect(screen.queryByLabelText(ANSWER_LABEL)).toBeNull();
+});
+
+test.each([
+  ['5 minutes', () => advanceTime(5 * 60_000)],
+  ['backgrounding', () => setAppState('background')],
+])('a solved question expires after %s', async (_description, interrupt) => {
+  await openQuestion();
+  await solveQuestion();
+  await interrupt();
+  expect(screen.getByLabelText(ANSWER_LABEL)).toBeVisible();
 });

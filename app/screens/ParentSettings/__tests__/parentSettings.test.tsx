@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { advanceTime } from '../../../../test/clock';
 import {
   getBoardLabels,
   getControl,
@@ -73,4 +74,11 @@ test.each([
 ])('Privacy and credits shows the license of %s', async (name, expectedText) => {
   await launchInParentMode(['Privacy and credits', name]);
   expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test("a screen reader's adjustment of the rate is stored", async () => {
+  const { storage } = await launchInParentMode();
+  fireEvent(screen.getByLabelText('Speaking speed'), 'valueChange', 1.2);
+  await advanceTime();
+  expect(storage.getRecord('settings').voiceRate).toBe(1.2);
 });

@@ -25,9 +25,10 @@ function roundRate(rate: number): number {
 function RateSlider(): ReactElement {
   const colors = useColors();
   const applyAndPlaySample = useVoiceSample();
-  const savedRate = useSettingsStore(({ settings }) => settings.voiceRate);
-  const [displayedRate, setDisplayedRate] = useState(savedRate);
-  const rateLabel = displayedRate === 1 ? 'Normal' : `${displayedRate.toFixed(1)}×`;
+  const { settings, updateSettings } = useSettingsStore((state) => state);
+  // The slider tracks its own position; a changing `value` would fight the finger.
+  const [initialRate] = useState(settings.voiceRate);
+  const rateLabel = settings.voiceRate === 1 ? 'Normal' : `${settings.voiceRate.toFixed(1)}×`;
   return (
     <View style={styles.rate}>
       <View style={styles.row}>
@@ -41,17 +42,15 @@ function RateSlider(): ReactElement {
       <View style={styles.row}>
         <SymbolImage name="turtle" size={32} />
         <Slider
-          aria-label="Speaking speed"
-          aria-valuemin={VOICE_RATE_RANGE.min * 100}
-          aria-valuemax={VOICE_RATE_RANGE.max * 100}
-          aria-valuenow={Math.round(displayedRate * 100)}
-          aria-valuetext={rateLabel}
-          value={savedRate}
+          accessibilityLabel="Speaking speed"
+          accessibilityValue={{ text: rateLabel }}
+          value={initialRate}
           minimumValue={VOICE_RATE_RANGE.min}
           maximumValue={VOICE_RATE_RANGE.max}
           step={0.1}
           tapToSeek
-          onValueChange={(rate) => setDisplayedRate(roundRate(rate))}
+          // A screen reader changes the value without completing a slide.
+          onValueChange={(rate) => updateSettings({ voiceRate: roundRate(rate) })}
           onSlidingComplete={(rate) => applyAndPlaySample({ voiceRate: roundRate(rate) })}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.controlBorder}

@@ -107,3 +107,8 @@ test('time in the background counts toward the lockout', async () => {
   await advanceTime(1_000);
   expect(getControl('1')).toBeEnabled();
 });
+
+test('a completed hold does not show the hint', async () => {
+  await openGate();
+  expect(screen.queryByText('Hold for 2 seconds for parent settings')).toBeNull();
+});

@@ -39,6 +39,8 @@ export function DayPlan({ items, onToggleDone }: DayPlanProps): ReactElement {
     <>
       <ScrollView
         ref={scrollViewRef}
+        // A list that fits must not scroll, because scrolling cancels a sliding press.
+        alwaysBounceVertical={false}
         style={styles.scroller}
         contentContainerStyle={styles.sections}
       >
