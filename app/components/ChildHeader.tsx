@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, spacing, Text, ToastOutlet } from '../design-system';
-import { useChildLayout } from '../hooks/useChildLayout';
+import { useScreenLayout } from '../hooks/useScreenLayout';
 import { SymbolImage } from './SymbolImage';
 
 interface ChildHeaderProps {
@@ -14,7 +14,7 @@ interface ChildHeaderProps {
 }
 
 export function ChildHeader({ title, symbol, onBack, children }: ChildHeaderProps): ReactElement {
-  const { headerHeight, isCompact } = useChildLayout();
+  const { headerHeight, isCompact } = useScreenLayout();
   return (
     <View style={[styles.header, { height: headerHeight }]}>
       <Button

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, Text, tints, type Tint } from '../design-system';
-import { useChildLayout } from '../hooks/useChildLayout';
+import { useScreenLayout } from '../hooks/useScreenLayout';
 import { SymbolImage } from './SymbolImage';
 
 interface EmptyStateProps {
@@ -25,7 +25,7 @@ export function EmptyState({
   isSmall = false,
   children,
 }: EmptyStateProps): ReactElement {
-  const diameter = useChildLayout().isCompact || isSmall ? 104 : 168;
+  const diameter = useScreenLayout().isCompact || isSmall ? 104 : 168;
   const discStyle = { width: diameter, height: diameter, backgroundColor: tints[tint] };
   return (
     <View style={styles.container}>

@@ -5,6 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Button, spacing, useRevealOnFocus } from '../design-system';
 import { newPinSchema, PIN_LENGTH, type NewPinValues } from '../domain/pin';
+import { useScreenLayout } from '../hooks/useScreenLayout';
 import { PinField } from './PinField';
 
 interface NewPinFormProps {
@@ -16,9 +17,10 @@ interface NewPinFormProps {
   children?: ReactNode;
 }
 
-/** Fills the remaining height. While the keyboard is open, the whole form scrolls into view. */
+/** Fills a phone's remaining height. While the keyboard is open, the whole form scrolls into view. */
 export function NewPinForm(props: NewPinFormProps): ReactElement {
   const { pinLabel, submitLabel, autoFocus, onSubmit, children } = props;
+  const { isTablet } = useScreenLayout();
   const pinInputRef = useRef<TextInput>(null);
   const confirmationInputRef = useRef<TextInput>(null);
   const [hasFocus, setHasFocus] = useState(false);
@@ -54,7 +56,7 @@ export function NewPinForm(props: NewPinFormProps): ReactElement {
   }
 
   return (
-    <View style={styles.form} {...revealProps}>
+    <View style={[styles.form, !isTablet && styles.fill]} {...revealProps}>
       <PinField
         ref={pinInputRef}
         label={pinLabel}
@@ -81,6 +83,7 @@ export function NewPinForm(props: NewPinFormProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 1, gap: spacing.md },
+  form: { gap: spacing.md },
+  fill: { flexGrow: 1 },
   actions: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createStyleHook } from '../design-system';
 import { QUICK_WORDS } from '../domain/seed';
-import { useChildLayout } from '../hooks/useChildLayout';
+import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useStores } from '../hooks/useStores';
 import { PictureCard } from './PictureCard';
 
@@ -12,7 +12,7 @@ const BAR_PADDING = 5;
 export function QuickWordsBar(): ReactElement {
   const styles = useStyles();
   const { pressQuickWord } = useStores().childActions;
-  const { barHeight, contentWidth, gutter, gap } = useChildLayout();
+  const { barHeight, contentWidth, gutter, gap } = useScreenLayout();
   const cardSize = {
     width: (contentWidth + BAR_PADDING) / QUICK_WORDS.length - BAR_PADDING,
     height: barHeight - 2 * BAR_PADDING,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { createStyleHook, radii, spacing, Text, Touchable } from '../design-system';
+import { createStyleHook, radii, spacing, Text, tints, Touchable } from '../design-system';
 import type { CatalogSymbol } from '../domain/symbolCatalog';
 import { SymbolImage } from './SymbolImage';
 
@@ -25,7 +25,7 @@ export function SymbolOption(props: SymbolOptionProps): ReactElement {
     >
       <SymbolImage name={symbol.name} size={Math.round(width * 0.7)} />
       {showsLabel && (
-        <Text variant="caption" isCentered maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="onTint" isCentered maxFontSizeMultiplier={1.3}>
           {symbol.label}
         </Text>
       )}
@@ -33,6 +33,7 @@ export function SymbolOption(props: SymbolOptionProps): ReactElement {
   );
 }
 
+// The symbols have dark outlines, so the fill is light in both color schemes.
 const useStyles = createStyleHook((colors) => ({
   option: {
     alignItems: 'center',
@@ -40,8 +41,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: 6,
     borderWidth: 2,
     borderRadius: radii.input,
-    borderColor: colors.surface,
-    backgroundColor: colors.surface,
+    borderColor: tints.sand,
+    backgroundColor: tints.sand,
   },
-  selected: { borderColor: colors.focusBorder },
+  selected: { borderColor: colors.focusBorder, backgroundColor: tints.orange },
 }));

@@ -5,6 +5,8 @@ const LINE_HEIGHT_RATIO = 1.2;
 const MIN_SINGLE_LINE_RATIO = 0.85;
 /** Word wrapping leaves part of each line empty. */
 const WRAPPED_LINE_FILL_RATIO = 0.85;
+/** A narrower card gives more of its width to the label. */
+const NARROW_CARD_WIDTH = 90;
 const CONDENSED_LETTER_SPACING = -0.6;
 
 /** Approximate advance widths of Inter Bold, in em. The first match applies. */
@@ -45,7 +47,7 @@ function clampFontSize(fontSize: number): number {
 
 /** `adjustsFontSizeToFit` ignores its minimum scale, so the label size is computed instead. */
 export function computeCardLayout(label: string, { width, height }: CardSize): CardLayout {
-  const textWidth = width * 0.94;
+  const textWidth = width * (width < NARROW_CARD_WIDTH ? 0.94 : 0.9);
   const cellFontSize = clampFontSize(Math.min(width * 0.1 + 6.5, height * 0.14 + 3));
   const labelWidth = estimateWidthInEm(label);
   const longestWordWidth = Math.max(...label.split(' ').map(estimateWidthInEm));

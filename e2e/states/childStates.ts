@@ -80,13 +80,13 @@ export const BOARD_STATES: ScreenState[] = [
     logsError: true,
     expectedText: 'Something went wrong',
     async open(page) {
-      await openPreview(page);
+      await openPreview(page, 'scenario=maxRecords');
       await page.evaluate(() => {
-        Math.ceil = () => {
+        URL.createObjectURL = () => {
           throw new Error('Simulated render error.');
         };
       });
-      await press(page, 'Needs');
+      await press(page, 'People', 'Next page');
     },
   },
 ];

@@ -38,6 +38,10 @@ export const PLANNING_STATES: ScreenState[] = [
     expectedText: 'Morning is full',
     async open(page) {
       await fromSettings([EDITOR], 'scenario=maxRecords')(page);
+      await page
+        .getByLabel(/^Remove /)
+        .nth(89)
+        .waitFor();
       await page.getByText('Morning is full').scrollIntoViewIfNeeded();
     },
   },

@@ -27,6 +27,7 @@ const TEXT_PAIRS = [
   ...createPairs(['textPrimary', 'textSecondary', 'link', 'errorText'], NEUTRAL_FILLS),
   ...createPairs(['onTint', 'onTintSecondary', 'onCalmCircle'], Object.keys(tints)),
   ['onTint', 'controlOnTint'],
+  ['textPrimary', 'calmBackground'],
   ['onAccent', 'accent'],
   ['onSuccess', 'success'],
   ['onError', 'errorText'],

@@ -71,6 +71,8 @@ const useStyles = createStyleHook((colors) => ({
     width: '100%',
     maxWidth: 420,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.sm, padding: 20, paddingBottom: 0 },

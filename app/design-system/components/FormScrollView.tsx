@@ -28,17 +28,21 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps):
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
+  const heightRef = useRef(0);
   const [viewport, setViewport] = useState<Viewport | null>(null);
 
+  function revealView(view: View): void {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top, _width, viewHeight) => {
+      const offsetToShowBottom = top + viewHeight + spacing.sm - heightRef.current;
+      const y = Math.min(top, Math.max(scrollOffsetRef.current, offsetToShowBottom));
+      scrollViewRef.current?.scrollTo({ y });
+    });
+  }
+
+  // A new `viewport` object makes the focused field reveal itself again.
   function updateViewport(height: number): void {
-    function revealView(view: View): void {
-      if (!contentRef.current) return;
-      view.measureLayout(contentRef.current, (_left, top, _width, viewHeight) => {
-        const offsetToShowBottom = top + viewHeight + spacing.sm - height;
-        const y = Math.min(top, Math.max(scrollOffsetRef.current, offsetToShowBottom));
-        scrollViewRef.current?.scrollTo({ y });
-      });
-    }
+    heightRef.current = height;
     setViewport({ revealView });
   }
 

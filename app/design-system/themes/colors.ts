@@ -33,6 +33,8 @@ export const lightColors = {
   errorText: palette.red700,
   onError: palette.white,
   capsuleBackground: palette.stone850,
+  calmBackground: palette.teal100,
+  calmHalo: palette.teal50,
 };
 
 export type ColorRole = keyof typeof lightColors;
@@ -53,4 +55,6 @@ export const darkColors: Colors = {
   errorText: palette.red300,
   onError: palette.stone900,
   capsuleBackground: palette.stone750,
+  calmBackground: palette.teal950,
+  calmHalo: palette.teal900,
 };

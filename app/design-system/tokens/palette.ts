@@ -20,10 +20,13 @@ export const palette = {
   red700: '#B3261E',
   green400: '#5BD98A',
   green950: '#08351F',
+  teal50: '#E9F8F8',
+  teal100: '#D3F0F0',
   teal200: '#A5E1DE',
   teal400: '#5FC7C3',
+  teal900: '#1D5150',
   teal950: '#123B3B',
-  scrim: 'rgba(21, 19, 17, 0.6)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
 } as const;
 
 /** Fills that are the same in both color schemes. Text on them is `onTint`. */
@@ -38,6 +41,7 @@ export const tints = {
   blue: '#D8E9FF',
   lime: '#E6F1C8',
   gray: '#E6E1DA',
+  sand: '#F5F2EE',
   white: '#FFFFFF',
 } as const;
 
@@ -55,5 +59,6 @@ export const chartTints: Record<Tint, string> = {
   blue: '#6BA6F5',
   lime: '#A5C446',
   gray: '#8A847C',
+  sand: '#8A847C',
   white: '#8A847C',
 };

@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../design-system';
 import { getCategoryCards, type Category } from '../../domain/card';
 import { clampPageIndex, getPageCount, getPageItems } from '../../domain/paging';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { useChildLayout } from '../../hooks/useChildLayout';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useCardsStore, useSettingsStore, useStores } from '../../hooks/useStores';
 import type { ChildScreenProps } from '../../navigators/routes';
 import { BoardGrid, type GridItem } from './components/BoardGrid';
@@ -23,7 +23,7 @@ import { PageControls, PAGE_CONTROLS_HEIGHT } from './components/PageControls';
 export function BoardScreen({ navigation }: ChildScreenProps<'Board'>): ReactElement {
   const { pressCard } = useStores().childActions;
   const { isCompact, contentWidth, contentHeight, headerHeight, stripHeight, gap } =
-    useChildLayout();
+    useScreenLayout();
   const gridSize = useSettingsStore(({ settings }) => settings.gridSize);
   const isBuildMode = useSettingsStore(({ settings }) => settings.buildMode);
   const categories = useCardsStore((state) => state.categories);

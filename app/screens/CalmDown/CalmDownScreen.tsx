@@ -9,11 +9,10 @@ import {
   radii,
   spacing,
   Text,
-  tints,
   useAnnouncement,
 } from '../../design-system';
 import type { BreathingPhase } from '../../domain/breathing';
-import { useChildLayout } from '../../hooks/useChildLayout';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useSettingsStore, useStores } from '../../hooks/useStores';
 import type { ChildScreenProps } from '../../navigators/routes';
 import { BreathingCircle } from './components/BreathingCircle';
@@ -32,7 +31,7 @@ const MAX_CIRCLE_SIZE = 480;
 export function CalmDownScreen({ navigation }: ChildScreenProps<'CalmDown'>): ReactElement {
   const styles = useStyles();
   const { usageLog } = useStores();
-  const { contentWidth, contentHeight, headerHeight } = useChildLayout();
+  const { contentWidth, contentHeight, headerHeight } = useScreenLayout();
   const cycleCount = useSettingsStore(({ settings }) => settings.calmCycles);
   const { phase, completedCycleCount, stopExercise, restartExercise } =
     useBreathingExercise(cycleCount);
@@ -52,7 +51,7 @@ export function CalmDownScreen({ navigation }: ChildScreenProps<'CalmDown'>): Re
       <View style={styles.panel}>
         <BreathingCircle phase={phase} size={circleSize} />
         <View style={styles.status}>
-          <Text variant="display" color="onTint" isCentered allowFontScaling={false}>
+          <Text variant="display" isCentered allowFontScaling={false}>
             {label}
           </Text>
           <View
@@ -88,11 +87,11 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-evenly',
     borderRadius: radii.card,
-    backgroundColor: tints.teal,
+    backgroundColor: colors.calmBackground,
   },
   status: { alignItems: 'center', gap: spacing.md },
   dots: { flexDirection: 'row', gap: 10 },
-  dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 2, borderColor: colors.onCalmCircle },
-  doneDot: { backgroundColor: colors.onCalmCircle },
+  dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 2, borderColor: colors.textPrimary },
+  doneDot: { backgroundColor: colors.textPrimary },
   button: { minWidth: 168 },
 }));

@@ -13,13 +13,13 @@ import {
   Text,
   ToastOutlet,
 } from '../../design-system';
-import { useChildLayout } from '../../hooks/useChildLayout';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useStores } from '../../hooks/useStores';
 import { MAX_FIRST_LAUNCH_WIDTH, SoundCheck } from './components/SoundCheck';
 
 export function FirstLaunchScreen(): ReactElement {
   const { completeFirstLaunch, toast } = useStores();
-  const { isCompact } = useChildLayout();
+  const { isCompact } = useScreenLayout();
   const [hasSpeechFailed, setHasSpeechFailed] = useState(false);
 
   function openBoard(pin: string | null): void {
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_FIRST_LAUNCH_WIDTH,
     alignSelf: 'center',
+    justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.lg,
   },

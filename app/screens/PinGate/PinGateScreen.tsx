@@ -14,7 +14,7 @@ import {
 import { MAX_PIN_ATTEMPTS, registerFailedAttempt } from '../../domain/lockout';
 import { PIN_LENGTH, verifyPin } from '../../domain/pin';
 import { formatCount } from '../../domain/text';
-import { useChildLayout } from '../../hooks/useChildLayout';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useLockoutSeconds } from '../../hooks/useLockoutSeconds';
 import { useSettingsStore, useStores } from '../../hooks/useStores';
 import type { ChildScreenProps } from '../../navigators/routes';
@@ -22,7 +22,7 @@ import { PinPad } from './components/PinPad';
 
 export function PinGateScreen({ navigation }: ChildScreenProps<'PinGate'>): ReactElement {
   const styles = useStyles();
-  const { isCompact } = useChildLayout();
+  const { isCompact } = useScreenLayout();
   const { parentSession, playHaptic } = useStores();
   const { settings, updateSettings } = useSettingsStore((state) => state);
   const [digits, setDigits] = useState('');

@@ -8,7 +8,7 @@ import { getCategoryTint } from '../../../components/categoryTints';
 import { PictureCard } from '../../../components/PictureCard';
 import { MAX_PRESS_DISTANCE, tints } from '../../../design-system';
 import type { GridSize } from '../../../domain/settings';
-import { useChildLayout } from '../../../hooks/useChildLayout';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 
 const MIN_SWIPE_DISTANCE = 20;
 
@@ -47,7 +47,7 @@ interface BoardGridProps {
 }
 
 export function BoardGrid({ items, gridSize, size, onTurnPage }: BoardGridProps): ReactElement {
-  const { gap } = useChildLayout();
+  const { gap } = useScreenLayout();
   const indexes = Array.from({ length: gridSize }, (_, index) => index);
   const cellSize = {
     width: (size.width + gap) / gridSize - gap,

@@ -5,7 +5,7 @@ import { getCategoryTint } from '../../../components/categoryTints';
 import { PictureCard } from '../../../components/PictureCard';
 import { SpeakingOutline } from '../../../components/SpeakingOutline';
 import { createStyleHook, radii, spacing, Text } from '../../../design-system';
-import { useChildLayout } from '../../../hooks/useChildLayout';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { useBuildStripStore } from '../../../hooks/useStores';
 import { SENTENCE_SOURCE_ID, type StripEntry } from '../../../stores/buildStripStore';
 import { BuildStripButtons } from './BuildStripButtons';
@@ -14,7 +14,7 @@ const STRIP_PADDING = 6;
 
 const StripChip = memo(function StripChip({ entry }: { entry: StripEntry }): ReactElement {
   const removeEntry = useBuildStripStore((state) => state.removeEntry);
-  const height = useChildLayout().stripHeight - 2 * STRIP_PADDING;
+  const height = useScreenLayout().stripHeight - 2 * STRIP_PADDING;
   const size = { width: Math.max(64, Math.round(height * 0.7)), height };
   return (
     <View style={size}>
@@ -31,7 +31,7 @@ const StripChip = memo(function StripChip({ entry }: { entry: StripEntry }): Rea
 
 export function BuildStrip(): ReactElement {
   const styles = useStyles();
-  const { stripHeight } = useChildLayout();
+  const { stripHeight } = useScreenLayout();
   const entries = useBuildStripStore((state) => state.entries);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentWidthRef = useRef(0);

@@ -11,7 +11,7 @@ import {
   Text,
   TolerantTouchable,
 } from '../../../design-system';
-import { useChildLayout } from '../../../hooks/useChildLayout';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { useStores } from '../../../hooks/useStores';
 
 export const BuildStripButtons = memo(function BuildStripButtons(props: {
@@ -19,7 +19,7 @@ export const BuildStripButtons = memo(function BuildStripButtons(props: {
 }): ReactElement {
   const { isDisabled } = props;
   const styles = useStyles();
-  const { isCompact, stripHeight } = useChildLayout();
+  const { isCompact, stripHeight } = useScreenLayout();
   const { speakSentence, removeLastEntry, clearEntries } = useStores().buildStrip.getState();
 
   return (

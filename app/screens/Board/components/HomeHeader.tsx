@@ -10,7 +10,7 @@ import {
   ToastOutlet,
   TolerantTouchable,
 } from '../../../design-system';
-import { useChildLayout } from '../../../hooks/useChildLayout';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { useStores } from '../../../hooks/useStores';
 import type { ChildRoutes } from '../../../navigators/routes';
 import { LockButton } from './LockButton';
@@ -30,7 +30,7 @@ interface HomeHeaderProps {
 export function HomeHeader({ onNavigate, pageControls }: HomeHeaderProps): ReactElement {
   const styles = useStyles();
   const { hasReadError, settings, parentSession } = useStores();
-  const { headerHeight } = useChildLayout();
+  const { headerHeight } = useScreenLayout();
 
   const openParentArea = useCallback(() => {
     if (hasReadError) onNavigate('LoadError');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, createStyleHook, spacing, Text } from '../../../design-system';
-import { useChildLayout } from '../../../hooks/useChildLayout';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 
 export const PAGE_CONTROLS_HEIGHT = 48;
 const MAX_DOT_COUNT = 7;
@@ -18,7 +18,7 @@ interface PageControlsProps {
 export function PageControls(props: PageControlsProps): ReactElement {
   const { pageIndex, pageCount, showsPosition, onTurnPage } = props;
   const styles = useStyles();
-  const { isCompact } = useChildLayout();
+  const { isCompact } = useScreenLayout();
   const arrowProps = {
     size: 'icon',
     variant: 'secondary',

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
-import { durations, tints, useColors, useMotionPreference } from '../../../design-system';
+import { durations, useColors, useMotionPreference } from '../../../design-system';
 import { PHASE_DURATIONS_MS, type BreathingPhase } from '../../../domain/breathing';
 
 const VIEW_BOX = '0 0 100 100';
@@ -64,7 +64,7 @@ export function BreathingCircle({ phase, size }: BreathingCircleProps): ReactEle
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Svg viewBox={VIEW_BOX} width={size} height={size}>
-        <Circle cx={50} cy={50} r={50} fill={tints.white} opacity={0.5} />
+        <Circle cx={50} cy={50} r={50} fill={colors.calmHalo} />
       </Svg>
       <Animated.View testID="breathing-circle" style={[StyleSheet.absoluteFill, scaleStyle]}>
         <Animated.View style={[StyleSheet.absoluteFill, ringStyle]}>

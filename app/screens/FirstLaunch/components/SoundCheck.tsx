@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PictureCard } from '../../../components/PictureCard';
 import { SymbolImage } from '../../../components/SymbolImage';
 import { Icon, spacing, Text, tints } from '../../../design-system';
-import { useChildLayout } from '../../../hooks/useChildLayout';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { useStores } from '../../../hooks/useStores';
 
 export const MAX_FIRST_LAUNCH_WIDTH = 520;
@@ -18,7 +18,7 @@ const SAMPLE_CARDS = [
 /** Three cards that speak without a usage event. */
 export function SoundCheck({ onResult }: { onResult: (isAudible: boolean) => void }): ReactElement {
   const { speech, playHaptic } = useStores();
-  const { isCompact } = useChildLayout();
+  const { isCompact } = useScreenLayout();
   const screenWidth = Math.min(useWindowDimensions().width, MAX_FIRST_LAUNCH_WIDTH);
   const cardWidth = (screenWidth - 4 * spacing.lg - 2 * spacing.sm) / SAMPLE_CARDS.length;
   const cardSize = { width: cardWidth, height: isCompact ? 72 : cardWidth * 1.1 };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook, Icon, radii, spacing, Text, Touchable } from '../../../design-system';
-import { useChildLayout } from '../../../hooks/useChildLayout';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],
@@ -18,7 +18,7 @@ interface PinPadProps {
 
 export function PinPad({ isDisabled, onDigit, onDelete }: PinPadProps): ReactElement {
   const styles = useStyles();
-  const { contentHeight, gap } = useChildLayout();
+  const { contentHeight, gap } = useScreenLayout();
   const keyStyle = [styles.key, { height: Math.max(48, Math.min(72, contentHeight * 0.1)) }];
 
   function renderDigit(digit: string): ReactElement {

@@ -12,7 +12,7 @@ import {
   TolerantTouchable,
 } from '../../../design-system';
 import type { ScheduleItem } from '../../../domain/schedule';
-import { useChildLayout } from '../../../hooks/useChildLayout';
+import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { useScheduleItemContent } from '../../../hooks/useScheduleItemContent';
 import { useStores } from '../../../hooks/useStores';
 
@@ -29,7 +29,7 @@ export const PlannedItem = memo(function PlannedItem({
 }: PlannedItemProps): ReactElement {
   const styles = useStyles();
   const { speakCard } = useStores().childActions;
-  const { headerHeight: controlSize } = useChildLayout();
+  const { headerHeight: controlSize } = useScreenLayout();
   const content = useScheduleItemContent(item);
   return (
     <View style={styles.row}>

@@ -103,3 +103,10 @@ test('a dialog holds the focus', async ({ page }) => {
   for (let count = 0; count < 5; count += 1) await page.keyboard.press('Tab');
   await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
 });
+
+test("the keyboard does not hide the Card Editor's label field at 360×640", async ({ page }) => {
+  await fromSettings(['New card'])(page);
+  await fillField(page, 'Label', 'Puppy');
+  await simulateKeyboard(page);
+  await expect(getControl(page, 'Dog symbol')).toBeInViewport({ ratio: 0.99 });
+});
