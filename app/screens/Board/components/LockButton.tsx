@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, type LongPressGesture } from 'react-native-gesture-handler';
 
@@ -48,6 +49,7 @@ interface LockButtonProps {
 export function LockButton({ size, onUnlock }: LockButtonProps): ReactElement {
   const styles = useStyles();
   const showToast = useToastStore((state) => state.showToast);
+  const dismissToast = useToastStore((state) => state.dismissToast);
   const [isHeld, setIsHeld] = useState(false);
   const hold = useMemo(
     () =>
@@ -58,6 +60,9 @@ export function LockButton({ size, onUnlock }: LockButtonProps): ReactElement {
       }),
     [onUnlock, showToast],
   );
+
+  // The hint refers to this button, so it leaves the screen with it.
+  useFocusEffect(useCallback(() => () => dismissToast(LOCK_HINT), [dismissToast]));
 
   return (
     <GestureDetector gesture={hold}>

@@ -103,3 +103,9 @@ test('First Launch shows once', async () => {
   await restartApp(services);
   expect(getBoardLabels()).toHaveLength(9);
 });
+
+test.each(['Needs', 'Keyboard'])("the lock's hint does not follow into %s", async (name) => {
+  await launchApp(createFakeServices());
+  await press('Skip for now', name);
+  expect(screen.queryByText('Hold for 2 seconds for parent settings')).toBeNull();
+});
