@@ -1,4 +1,7 @@
-/** Writes a static production build of the browser preview to dist/preview. */
+/**
+ * Writes a static production build of the browser preview to dist/preview.
+ * Arguments, such as `--sourcemap-output` for profiling, are passed to `expo export:embed`.
+ */
 import { execFileSync } from 'node:child_process';
 import { copyFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
