@@ -55,10 +55,10 @@ export function computeCardLayout(label: string, { width, height }: CardSize): C
   const minSingleLineSize = clampFontSize(cellFontSize * MIN_SINGLE_LINE_RATIO);
   const singleLineWidth = labelWidth * minSingleLineSize;
   const isShortWord = labelWidth === longestWordWidth && singleLineWidth <= textWidth * 1.15;
-  const neededLineCount = Math.ceil(singleLineWidth / (textWidth * WRAPPED_LINE_FILL_RATIO));
+  const requiredLineCount = Math.ceil(singleLineWidth / (textWidth * WRAPPED_LINE_FILL_RATIO));
   const maxLineCount = height >= 110 ? 3 : 2;
   const lineCount =
-    singleLineWidth <= textWidth || isShortWord ? 1 : Math.min(neededLineCount, maxLineCount);
+    singleLineWidth <= textWidth || isShortWord ? 1 : Math.min(requiredLineCount, maxLineCount);
 
   const lineWidth = lineCount === 1 ? labelWidth : labelWidth / lineCount / WRAPPED_LINE_FILL_RATIO;
   const fittingFontSize = textWidth / Math.max(lineWidth, longestWordWidth);

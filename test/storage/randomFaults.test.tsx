@@ -80,8 +80,8 @@ const launches = fc.array(
   fc.record({
     failingReadKeys: fc.subarray(READ_KEYS, { maxLength: 2 }),
     failingWriteIndexes: fc.uniqueArray(fc.nat(8), { maxLength: 3 }),
-    /** The process dies after this many writes: no later write or file change takes effect. */
-    survivedWriteCount: fc.option(fc.nat(8), { nil: Infinity, freq: 3 }),
+    /** The process exits after this many writes: no later write or file change takes effect. */
+    writeCountBeforeExit: fc.option(fc.nat(8), { nil: Infinity, freq: 3 }),
     actionNames: fc.array(fc.constantFrom(...Object.keys(ACTIONS)), { minLength: 1, maxLength: 3 }),
   }),
   { minLength: 2, maxLength: 4 },
@@ -89,14 +89,14 @@ const launches = fc.array(
 
 function injectFaults(
   { storage, photos },
-  { failingReadKeys, failingWriteIndexes, survivedWriteCount },
+  { failingReadKeys, failingWriteIndexes, writeCountBeforeExit },
 ) {
   let writeCount = 0;
-  const isDead = () => writeCount > survivedWriteCount;
+  const hasProcessExited = () => writeCount > writeCountBeforeExit;
   storage.shouldFailRead = (key) => failingReadKeys.includes(key.split('/')[0]);
-  storage.shouldFailWrite = () => failingWriteIndexes.includes(writeCount++) || isDead();
+  storage.shouldFailWrite = () => failingWriteIndexes.includes(writeCount++) || hasProcessExited();
   photos.deletePhoto = async (fileName) => {
-    if (!isDead()) photos.files.delete(fileName);
+    if (!hasProcessExited()) photos.files.delete(fileName);
   };
 }
 

@@ -28,7 +28,7 @@ export function useBreathingExercise(cycleCount: number): BreathingExercise {
     if (!isRunning) return undefined;
     let phaseTimer: ReturnType<typeof setTimeout> | undefined;
 
-    // Each timer starts the next, so a slow render does not stretch the pacing.
+    // Each timer starts the next, so a slow render does not lengthen a phase.
     function runPhase(phaseState: BreathingState): void {
       if (phaseState.phase === null) return;
       playHaptic('breath');

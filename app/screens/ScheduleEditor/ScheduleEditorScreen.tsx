@@ -31,7 +31,7 @@ export function ScheduleEditorScreen(props: ParentScreenProps<'ScheduleEditor'>)
   const [deletion, setDeletion] = useState<Deletion | null>(null);
   const day = useScheduleDay(date);
   const items = day?.status === 'ready' ? day.items : [];
-  // Any later edit replaces `items`, which ends the offer, so undo never reverts other changes.
+  // Any later edit replaces `items`, which disables undo, so it never reverts other changes.
   const canUndo = deletion?.itemsAfter === items;
 
   function deleteItem(itemId: string, label: string): void {

@@ -23,7 +23,7 @@ const TOOLS = [
 
 interface HomeHeaderProps {
   onNavigate: (route: keyof ChildRoutes) => void;
-  /** On a compact board with several pages, these take the space of the tools' labels. */
+  /** On a compact board with several pages, these replace the tools' labels. */
   pageControls: ReactElement | null;
 }
 

@@ -61,7 +61,7 @@ export function LockButton({ size, onUnlock }: LockButtonProps): ReactElement {
     [onUnlock, showToast],
   );
 
-  // The hint refers to this button, so it leaves the screen with it.
+  // The hint refers to this button, so it is dismissed on blur and on unmount.
   useFocusEffect(useCallback(() => () => dismissToast(LOCK_HINT), [dismissToast]));
 
   return (

@@ -22,11 +22,16 @@ function roundRate(rate: number): number {
   return Math.round(rate * 10) / 10;
 }
 
+/** Accessibility range values are integers. */
+function toPercent(rate: number): number {
+  return Math.round(rate * 100);
+}
+
 function RateSlider(): ReactElement {
   const colors = useColors();
   const applyAndPlaySample = useVoiceSample();
   const { settings, updateSettings } = useSettingsStore((state) => state);
-  // The slider tracks its own position; a changing `value` would fight the finger.
+  // The slider tracks its own position; updating `value` during a slide would move the thumb.
   const [initialRate] = useState(settings.voiceRate);
   const rateLabel = settings.voiceRate === 1 ? 'Normal' : `${settings.voiceRate.toFixed(1)}×`;
   return (
@@ -44,6 +49,9 @@ function RateSlider(): ReactElement {
         <Slider
           accessibilityLabel="Speaking speed"
           accessibilityValue={{ text: rateLabel }}
+          aria-valuemin={toPercent(VOICE_RATE_RANGE.min)}
+          aria-valuemax={toPercent(VOICE_RATE_RANGE.max)}
+          aria-valuenow={toPercent(settings.voiceRate)}
           value={initialRate}
           minimumValue={VOICE_RATE_RANGE.min}
           maximumValue={VOICE_RATE_RANGE.max}

@@ -80,7 +80,7 @@ test('undo restores a deleted item at its index', async () => {
   expect(getItemLabels()).toEqual(['Park', 'Pool', 'Zoo']);
 });
 
-test.each(['Move Zoo up', 'Next day'])('"%s" ends the offer to undo', async (controlName) => {
+test.each(['Move Zoo up', 'Next day'])('"%s" disables undo', async (controlName) => {
   await openEditor({ [TODAY]: [PARK, POOL, ZOO] });
   await press('Remove Pool', controlName);
   expect(queryControls('Undo')).toHaveLength(0);
@@ -108,7 +108,7 @@ test.each([
   ["a month's end", '2027-02-28T23:30', '2027-03-01'],
   ['the start of daylight saving', '2027-03-13T23:30', '2027-03-14'],
   ['the end of daylight saving', '2027-11-07T00:30', '2027-11-08'],
-])('a copy across %s lands on the next date', async (_description, now, expectedDate) => {
+])('a copy across %s is stored under the next date', async (_description, now, expectedDate) => {
   setClock(now);
   const { storage } = await openEditor({ [now.slice(0, 10)]: [PARK] });
   await press('Copy to next day');
